@@ -1,0 +1,26 @@
+"""PostgreSQL advisory locks. Each is released when its transaction ends."""
+
+from enum import IntEnum
+
+from sqlalchemy import BigInteger, bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+
+class AdvisoryLock(IntEnum):
+    # Shared by prediction writes, exclusive for match writes.
+    MATCHES = 1
+    # Exclusive for scoring and account deletion. Never held together with MATCHES.
+    SCORING = 2
+
+
+LOCK_KEY = bindparam("key", type_=BigInteger)
+SELECT_SHARED_LOCK = select(func.pg_advisory_xact_lock_shared(LOCK_KEY))
+SELECT_EXCLUSIVE_LOCK = select(func.pg_advisory_xact_lock(LOCK_KEY))
+
+
+async def acquire_shared_lock(session: AsyncSession, lock: AdvisoryLock) -> None:
+    await session.execute(SELECT_SHARED_LOCK, {"key": lock})
+
+
+async def acquire_exclusive_lock(session: AsyncSession, lock: AdvisoryLock) -> None:
+    await session.execute(SELECT_EXCLUSIVE_LOCK, {"key": lock})

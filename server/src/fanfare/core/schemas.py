@@ -1,0 +1,56 @@
+"""Base classes and field types for JSON documents."""
+
+import unicodedata
+from datetime import UTC, datetime
+from typing import Annotated
+
+from email_validator import validate_email
+from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
+from pydantic.alias_generators import to_camel
+
+# Control characters, surrogates, and line and paragraph separators.
+FORBIDDEN_UNICODE_CATEGORIES = {"Cc", "Cs", "Zl", "Zp"}
+SUPPORTED_YEARS = range(1900, 3000)
+
+
+class InputSchema(BaseModel):
+    """A document that a client or the feed sends. An unknown key is an error."""
+
+    model_config = ConfigDict(alias_generator=to_camel, extra="forbid")
+
+
+class OutputSchema(BaseModel):
+    """A document that the server sends. `model_validate` accepts ORM objects and result rows."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        from_attributes=True,
+        validate_by_alias=False,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+def check_single_line(text: str) -> str:
+    for character in text:
+        if unicodedata.category(character) in FORBIDDEN_UNICODE_CATEGORIES:
+            raise ValueError(f"character U+{ord(character):04X} is not allowed")
+    return text
+
+
+def normalize_email(address: str) -> str:
+    """Return the form of `address` that is stored and compared, or raise ValueError."""
+    return validate_email(address.strip(), check_deliverability=False).normalized.lower()
+
+
+def convert_to_utc(timestamp: datetime) -> datetime:
+    if timestamp.year not in SUPPORTED_YEARS:
+        raise ValueError(f"year {timestamp.year} is out of range")
+    return timestamp.astimezone(UTC)
+
+
+SingleLine = AfterValidator(check_single_line)
+EmailAddress = Annotated[str, StringConstraints(max_length=320), AfterValidator(normalize_email)]
+TeamCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
+Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]

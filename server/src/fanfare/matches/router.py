@@ -1,0 +1,30 @@
+from fastapi import APIRouter, Request
+
+from fanfare.api.dependencies import ServicesDep, SessionDep
+from fanfare.matches import service
+from fanfare.matches.cache import MatchCache
+from fanfare.matches.schemas import MatchList, TeamList
+
+router = APIRouter(tags=["matches"])
+
+
+@router.get("/matches")
+async def list_matches(
+    request: Request, services: ServicesDep, since: str | None = None
+) -> MatchList:
+    match_cache: MatchCache = request.app.state.match_cache
+    now = services.clock.now()
+    snapshot = await match_cache.get_snapshot(now)
+    return MatchList(
+        matches=None if since == snapshot.cursor else snapshot.matches,
+        cursor=snapshot.cursor,
+        tournament_name=snapshot.tournament_name,
+        feed_updated_at=snapshot.feed_updated_at,
+        is_scoring_pending=snapshot.is_scoring_pending,
+        server_time=now,
+    )
+
+
+@router.get("/teams")
+async def list_teams(session: SessionDep) -> TeamList:
+    return TeamList(teams=await service.list_teams(session))

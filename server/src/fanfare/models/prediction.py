@@ -1,0 +1,26 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, SmallInteger, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from fanfare.models.base import Base
+from fanfare.models.match import Match
+from fanfare.models.user import User
+
+
+class Prediction(Base):
+    __tablename__ = "predictions"
+    # Free space in each page lets scoring update `points` without writing index entries.
+    __table_args__ = (Index(None, "match_id"), {"postgresql_with": {"fillfactor": 80}})
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
+    match_id: Mapped[UUID] = mapped_column(ForeignKey(Match.id), primary_key=True)
+    # Only returned to clients, so it has no index.
+    id: Mapped[UUID] = mapped_column(server_default=func.gen_random_uuid())
+    # When the player made the edit, which is before `updated_at` for an edit made offline.
+    edited_at: Mapped[datetime]
+    updated_at: Mapped[datetime]
+    home_goals: Mapped[int] = mapped_column(SmallInteger)
+    away_goals: Mapped[int] = mapped_column(SmallInteger)
+    points: Mapped[int | None] = mapped_column(SmallInteger)

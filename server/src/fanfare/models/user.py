@@ -1,0 +1,54 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from fanfare.models.base import Base, UuidPrimaryKey
+from fanfare.models.tournament import Team
+
+
+class LanguageSetting(StrEnum):
+    ENGLISH = "en"
+    SPANISH = "es"
+    DUTCH = "nl"
+    AUTO = "auto"
+
+
+class AlertScope(StrEnum):
+    ALL = "all"
+    FAVOURITE = "favourite"
+    OFF = "off"
+
+
+class AlertSettingsMixin:
+    """The alert settings that both a user and a device have."""
+
+    favourite_team_id: Mapped[str | None] = mapped_column(ForeignKey(Team.id))
+    alert_scope: Mapped[AlertScope] = mapped_column(default=AlertScope.FAVOURITE)
+    alert_kickoff: Mapped[bool] = mapped_column(default=True)
+    alert_goal: Mapped[bool] = mapped_column(default=True)
+    alert_full_time: Mapped[bool] = mapped_column(default=True)
+
+
+class User(AlertSettingsMixin, Base):
+    __tablename__ = "users"
+
+    id: Mapped[UuidPrimaryKey]
+    email: Mapped[str] = mapped_column(unique=True)
+    display_name: Mapped[str]
+    password_hash: Mapped[str | None]
+    language: Mapped[LanguageSetting] = mapped_column(default=LanguageSetting.AUTO)
+    created_at: Mapped[datetime]
+
+
+class SignIn(Base):
+    """One user's sign-in on one device. Deleting the row invalidates its tokens."""
+
+    __tablename__ = "sign_ins"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
+    created_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
