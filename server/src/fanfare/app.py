@@ -6,6 +6,8 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from fanfare.accounts.router import router as accounts_router
+from fanfare.alerts.dispatcher import AlertDispatcher
+from fanfare.alerts.listener import run_alert_delivery
 from fanfare.alerts.router import router as alerts_router
 from fanfare.api.body_limit import BodyLimitMiddleware
 from fanfare.api.error_responses import declare_errors, register_error_handlers
@@ -16,6 +18,7 @@ from fanfare.core.services import ApiServices
 from fanfare.core.settings import ApiSettings
 from fanfare.matches.cache import MatchCache
 from fanfare.matches.router import router as matches_router
+from fanfare.parties.invitations.router import router as invitations_router
 from fanfare.parties.router import router as parties_router
 from fanfare.predictions.router import router as predictions_router
 from fanfare.rankings.router import router as rankings_router
@@ -32,6 +35,7 @@ ROUTERS = (
     auth_router,
     accounts_router,
     parties_router,
+    invitations_router,
 )
 
 
@@ -43,7 +47,11 @@ def create_app(settings: ApiSettings, services: ApiServices) -> FastAPI:
             app.state.services = services
             app.state.session_factory = session_factory
             app.state.match_cache = MatchCache(session_factory)
-            yield
+            app.state.alert_dispatcher = AlertDispatcher(
+                session_factory, services.clock, app.state.match_cache
+            )
+            async with run_alert_delivery(app.state.alert_dispatcher, settings.database_url):
+                yield
 
     app = FastAPI(
         title="Fanfare",

@@ -16,12 +16,19 @@ SELECT_SIGN_IN_ID = select(SignIn.id).where(SignIn.id == bindparam("sign_in_id")
 BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
+async def get_token_identity(
+    bearer: BearerDep, settings: SettingsDep, services: ServicesDep
+) -> Identity:
+    """Verify the token without the database. The route must check that its sign-in exists."""
+    if bearer is None:
+        raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "Missing bearer token")
+    return decode_token(bearer.credentials, "access", settings.jwt_secret, services.clock.now())
+
+
 async def get_caller(
     bearer: BearerDep, session: SessionDep, settings: SettingsDep, services: ServicesDep
 ) -> Identity:
-    if bearer is None:
-        raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "Missing bearer token")
-    identity = decode_token(bearer.credentials, "access", settings.jwt_secret, services.clock.now())
+    identity = await get_token_identity(bearer, settings, services)
     if await session.scalar(SELECT_SIGN_IN_ID, {"sign_in_id": identity.sign_in_id}) is None:
         raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "The token's sign-in has ended")
     return identity
@@ -34,5 +41,6 @@ async def get_optional_caller(
     return None if bearer is None else await get_caller(bearer, session, settings, services)
 
 
+TokenIdentityDep = Annotated[Identity, Depends(get_token_identity)]
 CallerDep = Annotated[Identity, Depends(get_caller)]
 OptionalCallerDep = Annotated[Identity | None, Depends(get_optional_caller)]

@@ -7,6 +7,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fanfare.core.database import SessionFactory
 from fanfare.core.services import ApiServices
 from fanfare.core.settings import ApiSettings
 
@@ -21,6 +22,11 @@ async def get_services(connection: HTTPConnection) -> ApiServices:
     return services
 
 
+async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
+    session_factory: SessionFactory = connection.app.state.session_factory
+    return session_factory
+
+
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     """Yield the request's only transaction: committed on return, rolled back on an exception."""
     async with connection.app.state.session_factory.begin() as session:
@@ -29,5 +35,7 @@ async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]
 
 SettingsDep = Annotated[ApiSettings, Depends(get_settings)]
 ServicesDep = Annotated[ApiServices, Depends(get_services)]
+# For a request that must not hold a pooled connection while it waits for SMTP, scrypt or a socket.
+SessionFactoryDep = Annotated[SessionFactory, Depends(get_session_factory)]
 # The function scope commits before the response is sent, so a failed commit is not a 200.
 SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]

@@ -10,21 +10,19 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import DBAPIError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from fanfare.core.database import CONNECTION_ERRORS
 from fanfare.core.errors import ErrorCode, FanfareError, RateLimitError, UnauthorizedError
 from fanfare.core.schemas import OutputSchema
 
 logger = logging.getLogger(__name__)
 
-CONNECTION_ERRORS = (
-    OSError,
-    PoolTimeoutError,
-    asyncpg.OperatorInterventionError,
-    asyncpg.PostgresConnectionError,
-    asyncpg.TooManyConnectionsError,
-)
+# Raised when an account or party is deleted while another request writes to it.
+CONCURRENT_UPDATE_SQLSTATES = {
+    asyncpg.ForeignKeyViolationError.sqlstate,
+    asyncpg.DeadlockDetectedError.sqlstate,
+}
 ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
     HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
     HTTPStatus.METHOD_NOT_ALLOWED: ErrorCode.METHOD_NOT_ALLOWED,
@@ -86,6 +84,9 @@ async def handle_connection_error(_request: Request, error: Exception) -> JSONRe
 async def handle_statement_error(request: Request, error: DBAPIError) -> JSONResponse:
     if error.connection_invalidated:
         return await handle_connection_error(request, error)
+    if getattr(error.orig, "sqlstate", None) in CONCURRENT_UPDATE_SQLSTATES:
+        message = "The request conflicted with a concurrent update and can be repeated"
+        return build_error_response(503, ErrorCode.CONCURRENT_UPDATE, message)
     raise error
 
 

@@ -1,6 +1,9 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import asyncpg
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -10,6 +13,15 @@ from sqlalchemy.ext.asyncio import (
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
+
+CONNECTION_ERRORS = (
+    OSError,
+    PoolTimeoutError,
+    asyncpg.OperatorInterventionError,
+    asyncpg.PostgresConnectionError,
+    asyncpg.TooManyConnectionsError,
+)
+DATABASE_ERRORS = (*CONNECTION_ERRORS, DBAPIError, asyncpg.PostgresError)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 

@@ -16,6 +16,7 @@ class ErrorCode(StrEnum):
     RATE_LIMITED = auto()
     INTERNAL_ERROR = auto()
     DATABASE_UNAVAILABLE = auto()
+    CONCURRENT_UPDATE = auto()
     MAIL_UNAVAILABLE = auto()
 
     INVALID_TOKEN = auto()

@@ -9,8 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 class AdvisoryLock(IntEnum):
     # Shared by prediction writes, exclusive for match writes.
     MATCHES = 1
-    # Exclusive for scoring and account deletion. Never held together with MATCHES.
+    # Exclusive for scoring and account deletion. Never requested while MATCHES is held.
     SCORING = 2
+    # Exclusive while the stored outcome counts of a match are written.
+    OUTCOME_COUNTS = 3
 
 
 LOCK_KEY = bindparam("key", type_=BigInteger)

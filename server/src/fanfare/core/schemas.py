@@ -41,7 +41,8 @@ def check_single_line(text: str) -> str:
 
 def normalize_email(address: str) -> str:
     """Return the form of `address` that is stored and compared, or raise ValueError."""
-    return validate_email(address.strip(), check_deliverability=False).normalized.lower()
+    email = validate_email(address.strip(), check_deliverability=False, allow_smtputf8=False)
+    return email.normalized.lower()
 
 
 def convert_to_utc(timestamp: datetime) -> datetime:

@@ -27,6 +27,10 @@ class MailDeliveryError(Exception):
     """The mail server did not accept a message. The error text contains no address."""
 
 
+class RecipientRefusedError(MailDeliveryError):
+    """The mail server refused the recipient permanently, so a retry cannot succeed."""
+
+
 class MailSender(Protocol):
     async def send_mail(self, message: MailMessage) -> None:
         """Deliver `message` or raise MailDeliveryError."""

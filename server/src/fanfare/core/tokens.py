@@ -29,7 +29,7 @@ def encode_token(
         "aud": token_type,
         "exp": expires_at,
     }
-    return jwt.encode(claims, secret, ALGORITHM)
+    return jwt.encode(claims, jwt.Key.from_secret(secret, ALGORITHM), ALGORITHM)
 
 
 def decode_token(token: str, token_type: TokenType, secret: str, now: datetime) -> Identity:
@@ -38,7 +38,7 @@ def decode_token(token: str, token_type: TokenType, secret: str, now: datetime) 
         # PyJWT would compare `exp` with the system time instead of `now`.
         claims = jwt.decode(
             token,
-            secret,
+            jwt.Key.from_secret(secret, ALGORITHM),
             [ALGORITHM],
             audience=token_type,
             options={"verify_exp": False, "require": ["sub", "sid", "exp"]},

@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from fanfare.core.errors import ErrorCode, UnprocessableError
 from fanfare.matches import schemas
 from fanfare.models.match import Match
 from fanfare.models.tournament import Team, Tournament
@@ -27,6 +28,11 @@ EMPTY_SNAPSHOT = MatchSnapshot(
 async def list_teams(session: AsyncSession) -> list[schemas.Team]:
     teams = await session.scalars(select(Team).order_by(Team.id))
     return [schemas.Team.model_validate(team) for team in teams]
+
+
+async def check_team_exists(session: AsyncSession, team_id: str | None) -> None:
+    if team_id is not None and await session.get(Team, team_id) is None:
+        raise UnprocessableError(ErrorCode.UNKNOWN_TEAM, f"No team with id={team_id!r}")
 
 
 async def load_match_snapshot(session: AsyncSession) -> MatchSnapshot:

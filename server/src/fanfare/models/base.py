@@ -1,3 +1,4 @@
+from collections.abc import Mapping
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
@@ -33,3 +34,7 @@ class Base(DeclarativeBase):
             ),
         },
     )
+
+    def assign_values(self, values: Mapping[str, object]) -> None:
+        for attribute, value in values.items():
+            setattr(self, attribute, value)

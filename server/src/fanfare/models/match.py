@@ -53,6 +53,8 @@ class Match(Base):
     home_shootout_score: Mapped[int | None]
     away_shootout_score: Mapped[int | None]
     next_match_provider_id: Mapped[str | None]
+    # Stays true after a cancellation, because the match's predictions have been revealed.
+    has_started: Mapped[bool] = mapped_column(default=False)
     # Committed with a changed result and cleared with its points, so scoring survives a crash.
     needs_scoring: Mapped[bool] = mapped_column(default=False)
     updated_at: Mapped[datetime]

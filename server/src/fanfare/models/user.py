@@ -40,7 +40,11 @@ class User(AlertSettingsMixin, Base):
     display_name: Mapped[str]
     password_hash: Mapped[str | None]
     language: Mapped[LanguageSetting] = mapped_column(default=LanguageSetting.AUTO)
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
+
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
 
 
 class SignIn(Base):
@@ -51,4 +55,15 @@ class SignIn(Base):
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
     created_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+
+
+class SignInCode(Base):
+    """The newest code sent to an address, which may not have an account yet."""
+
+    __tablename__ = "sign_in_codes"
+
+    email: Mapped[str] = mapped_column(primary_key=True)
+    code_hash: Mapped[bytes]
+    attempt_count: Mapped[int]
     expires_at: Mapped[datetime]

@@ -1,11 +1,9 @@
-from typing import Annotated
-from uuid import UUID
-
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from fanfare.api.authentication import CallerDep
 from fanfare.api.dependencies import ServicesDep, SessionDep
 from fanfare.api.error_responses import declare_errors
+from fanfare.api.path_parameters import MatchId
 from fanfare.predictions import service
 from fanfare.predictions.schemas import (
     Prediction,
@@ -33,7 +31,7 @@ async def save_predictions(
 
 @router.put("/predictions/{matchId}", responses=declare_errors(404, 409))
 async def save_prediction(
-    match_id: Annotated[UUID, Path(alias="matchId")],
+    match_id: MatchId,
     body: PredictionInput,
     caller: CallerDep,
     session: SessionDep,

@@ -4,7 +4,7 @@ from sqlalchemy import ARRAY, DateTime, SmallInteger, Uuid, any_, bindparam, cas
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.sql import Executable
 
-from fanfare.models.match import Match
+from fanfare.models.match import Match, MatchStatus
 from fanfare.models.prediction import Prediction
 from fanfare.predictions.rules import IS_MATCH_OPEN, LIVE_POINTS, NOW
 
@@ -70,5 +70,7 @@ SELECT_PLAYER_PREDICTIONS = (
     .where(Prediction.user_id == PLAYER_ID)
     .order_by(Match.kickoff_utc, Match.provider_id)
 )
+
+SELECT_FINISHED_PREDICTIONS = SELECT_PLAYER_PREDICTIONS.where(Match.status == MatchStatus.FINISHED)
 
 SELECT_EXISTING_MATCH_IDS = select(Match.id).where(Match.id == any_(MATCH_IDS))

@@ -9,6 +9,36 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "player_counter",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("player_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint("id = 1", name=op.f("ck_player_counter_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_player_counter")),
+    )
+    op.create_table(
+        "quota_usages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quota_usages")),
+    )
+    op.create_index(op.f("ix_quota_usages_key"), "quota_usages", ["key"], unique=False)
+    op.create_table(
+        "score_histogram",
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("exact_hits", sa.Integer(), nullable=False),
+        sa.Column("player_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("points", "exact_hits", name=op.f("pk_score_histogram")),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
         "teams",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -77,6 +107,7 @@ def upgrade() -> None:
         sa.Column("home_shootout_score", sa.Integer(), nullable=True),
         sa.Column("away_shootout_score", sa.Integer(), nullable=True),
         sa.Column("next_match_provider_id", sa.Text(), nullable=True),
+        sa.Column("has_started", sa.Boolean(), nullable=False),
         sa.Column("needs_scoring", sa.Boolean(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -115,6 +146,49 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(op.f("ix_users_created_at"), "users", ["created_at"], unique=False)
+    op.create_table(
+        "alert_events",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "kickoff",
+                "goal",
+                "goalDisallowed",
+                "fullTime",
+                name="alerttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("goal_event_id", sa.Integer(), nullable=True),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["goal_event_id"],
+            ["alert_events.id"],
+            name=op.f("fk_alert_events_goal_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_alert_events_match_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alert_events")),
+        sa.UniqueConstraint("key", name=op.f("uq_alert_events_key")),
+    )
+    op.create_table(
+        "global_leaders",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_global_leaders_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_global_leaders")),
+    )
     op.create_table(
         "goals",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -133,6 +207,17 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_goals_team_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_goals")),
         sa.UniqueConstraint("match_id", "provider_id", name=op.f("uq_goals_match_id_provider_id")),
+    )
+    op.create_table(
+        "match_outcome_counts",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("home", sa.Integer(), nullable=False),
+        sa.Column("draw", sa.Integer(), nullable=False),
+        sa.Column("away", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_match_outcome_counts_match_id")
+        ),
+        sa.PrimaryKeyConstraint("match_id", name=op.f("pk_match_outcome_counts")),
     )
     op.create_table(
         "parties",
@@ -167,6 +252,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_predictions_match_id"), "predictions", ["match_id"], unique=False)
     op.create_table(
+        "score_totals",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("exact_hits", sa.Integer(), nullable=False),
+        sa.Column("result_hits", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_score_totals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_score_totals")),
+        postgresql_with={"fillfactor": 50},
+    )
+    op.create_table(
         "sign_ins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -178,6 +275,38 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_ins")),
     )
     op.create_index(op.f("ix_sign_ins_user_id"), "sign_ins", ["user_id"], unique=False)
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("install_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("sign_in_id", sa.Uuid(), nullable=True),
+        sa.Column("settings_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("favourite_team_id", sa.Text(), nullable=True),
+        sa.Column(
+            "alert_scope",
+            sa.Enum("all", "favourite", "off", name="alertscope", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("alert_kickoff", sa.Boolean(), nullable=False),
+        sa.Column("alert_goal", sa.Boolean(), nullable=False),
+        sa.Column("alert_full_time", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["favourite_team_id"], ["teams.id"], name=op.f("fk_devices_favourite_team_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["sign_in_id"], ["sign_ins.id"], name=op.f("fk_devices_sign_in_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("install_id", name=op.f("uq_devices_install_id")),
+    )
+    op.create_index(op.f("ix_devices_sign_in_id"), "devices", ["sign_in_id"], unique=False)
     op.create_table(
         "invitations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -230,9 +359,49 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("party_id", "user_id", name=op.f("pk_memberships")),
     )
     op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "outbox",
+        sa.Column("invitation_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invitation_id"],
+            ["invitations.id"],
+            name=op.f("fk_outbox_invitation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("invitation_id", name=op.f("pk_outbox")),
+    )
+    op.create_index(op.f("ix_outbox_next_attempt_at"), "outbox", ["next_attempt_at"], unique=False)
+    op.create_table(
+        "sent_alerts",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_sent_alerts_device_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["alert_events.id"],
+            name=op.f("fk_sent_alerts_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("device_id", "event_id", name=op.f("pk_sent_alerts")),
+    )
+    op.create_index(op.f("ix_sent_alerts_event_id"), "sent_alerts", ["event_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_sent_alerts_event_id"), table_name="sent_alerts")
+    op.drop_table("sent_alerts")
+    op.drop_index(op.f("ix_outbox_next_attempt_at"), table_name="outbox")
+    op.drop_table("outbox")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
     op.drop_index(
@@ -244,14 +413,26 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invitations_invited_by"), table_name="invitations")
     op.drop_index(op.f("ix_invitations_email"), table_name="invitations")
     op.drop_table("invitations")
+    op.drop_index(op.f("ix_devices_sign_in_id"), table_name="devices")
+    op.drop_table("devices")
     op.drop_index(op.f("ix_sign_ins_user_id"), table_name="sign_ins")
     op.drop_table("sign_ins")
+    op.drop_table("score_totals")
     op.drop_index(op.f("ix_predictions_match_id"), table_name="predictions")
     op.drop_table("predictions")
     op.drop_index(op.f("ix_parties_owner_id"), table_name="parties")
     op.drop_table("parties")
+    op.drop_table("match_outcome_counts")
     op.drop_table("goals")
+    op.drop_table("global_leaders")
+    op.drop_table("alert_events")
+    op.drop_index(op.f("ix_users_created_at"), table_name="users")
     op.drop_table("users")
     op.drop_table("matches")
     op.drop_table("tournament")
     op.drop_table("teams")
+    op.drop_table("sign_in_codes")
+    op.drop_table("score_histogram")
+    op.drop_index(op.f("ix_quota_usages_key"), table_name="quota_usages")
+    op.drop_table("quota_usages")
+    op.drop_table("player_counter")

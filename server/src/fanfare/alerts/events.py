@@ -1,0 +1,114 @@
+"""Decides which changes to a match become alert events."""
+
+import logging
+from datetime import datetime, timedelta
+
+from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fanfare.alerts import messages
+from fanfare.alerts.schemas import Alert
+from fanfare.core.locks import AdvisoryLock, acquire_shared_lock
+from fanfare.models.alert import AlertEvent, AlertType
+from fanfare.models.match import LIVE_STATUSES, Goal, Match, MatchStatus
+from fanfare.predictions.rules import ARE_TEAMS_KNOWN
+
+logger = logging.getLogger(__name__)
+
+NOTIFICATION_CHANNEL = "alert_events"
+FULL_TIME_WINDOW = timedelta(hours=4)
+# An expired event's key must keep preventing a repeat for the rest of the match.
+EXPIRED_EVENT_RETENTION = timedelta(days=1)
+
+
+def is_awaiting_kickoff(now: datetime) -> ColumnElement[bool]:
+    return (Match.status == MatchStatus.SCHEDULED) & ARE_TEAMS_KNOWN & (Match.kickoff_utc > now)
+
+
+async def create_kickoff_events(session: AsyncSession, now: datetime) -> None:
+    # Keeps an import from moving a kickoff between the query and the insert.
+    await acquire_shared_lock(session, AdvisoryLock.MATCHES)
+    is_due = Match.kickoff_utc <= now + messages.KICKOFF_LEAD_TIME
+    for match in await session.scalars(select(Match).where(is_awaiting_kickoff(now), is_due)):
+        await create_event(session, messages.build_kickoff_alert(match), now)
+
+
+async def create_match_events(
+    session: AsyncSession,
+    match: Match,
+    previous_status: MatchStatus | None,
+    previous_goals: list[Goal],
+    now: datetime,
+) -> None:
+    """Compare the updated `match` with its previous state. A new match has no `previous_status`."""
+    await expire_outdated_kickoff_events(session, match, now)
+
+    if previous_status in LIVE_STATUSES or match.status in LIVE_STATUSES:
+        for goal in previous_goals:
+            if goal not in match.goals:
+                await create_disallowed_goal_event(session, match, goal, now)
+        for goal in match.goals:
+            if goal not in previous_goals:
+                await create_event(session, messages.build_goal_alert(match, goal, now), now)
+
+    has_just_finished = match.status == MatchStatus.FINISHED and previous_status != match.status
+    if has_just_finished and now <= match.kickoff_utc + FULL_TIME_WINDOW:
+        await create_event(session, messages.build_full_time_alert(match, now), now)
+
+
+async def create_disallowed_goal_event(
+    session: AsyncSession, match: Match, goal: Goal, now: datetime
+) -> None:
+    # Expiring the goal's event keeps it from devices that have not been sent it yet.
+    goal_event_id = await session.scalar(
+        update(AlertEvent)
+        .where(AlertEvent.key == messages.build_goal_key(AlertType.GOAL, match, goal))
+        .values(expires_at=now)
+        .returning(AlertEvent.id)
+    )
+    if goal_event_id is not None:
+        alert = messages.build_disallowed_goal_alert(match, goal, now)
+        await create_event(session, alert, now, goal_event_id)
+
+
+async def expire_outdated_kickoff_events(
+    session: AsyncSession, match: Match, now: datetime
+) -> None:
+    statement = update(AlertEvent).where(
+        AlertEvent.match_id == match.id,
+        AlertEvent.type == AlertType.KICKOFF,
+        AlertEvent.expires_at > now,
+    )
+    if match.status == MatchStatus.SCHEDULED:
+        statement = statement.where(AlertEvent.key != messages.build_kickoff_alert(match).key)
+    await session.execute(statement.values(expires_at=now))
+
+
+async def create_event(
+    session: AsyncSession, alert: Alert, now: datetime, goal_event_id: int | None = None
+) -> None:
+    """Do nothing when an event has the alert's key. API processes are notified on commit."""
+    event_id = await session.scalar(
+        insert(AlertEvent)
+        .values(
+            key=alert.key,
+            type=alert.type,
+            match_id=alert.match_id,
+            goal_event_id=goal_event_id,
+            message=alert.model_dump_json(),
+            created_at=now,
+            expires_at=alert.expires_at,
+        )
+        .on_conflict_do_nothing()
+        .returning(AlertEvent.id)
+    )
+    if event_id is not None:
+        await session.execute(select(func.pg_notify(NOTIFICATION_CHANNEL, "")))
+        logger.info("Created alert event %s", alert.key)
+
+
+async def delete_expired_events(session: AsyncSession, now: datetime) -> None:
+    await session.execute(
+        delete(AlertEvent).where(AlertEvent.expires_at <= now - EXPIRED_EVENT_RETENTION)
+    )

@@ -1,0 +1,35 @@
+"""Runs the dispatcher and wakes it when PostgreSQL announces an alert event."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import asyncpg
+
+from fanfare.alerts.dispatcher import AlertDispatcher
+from fanfare.alerts.events import NOTIFICATION_CHANNEL
+from fanfare.core.database import CONNECT_TIMEOUT_SECONDS
+from fanfare.core.jobs import PeriodicJob, run_jobs
+
+PING_INTERVAL_SECONDS = 2
+RECONNECT_DELAY_SECONDS = 1
+
+
+@asynccontextmanager
+async def run_alert_delivery(dispatcher: AlertDispatcher, database_url: str) -> AsyncIterator[None]:
+    async def handle_notification(*_arguments: object) -> None:
+        await dispatcher.handle_new_event()
+
+    async def listen_for_events() -> None:
+        """Raises when the connection is lost, so that the job reconnects."""
+        connection = await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+        try:
+            await connection.add_listener(NOTIFICATION_CHANNEL, handle_notification)
+            while True:
+                await asyncio.sleep(PING_INTERVAL_SECONDS)
+                await connection.execute("SELECT 1", timeout=CONNECT_TIMEOUT_SECONDS)
+        finally:
+            connection.terminate()
+
+    async with run_jobs([dispatcher.job, PeriodicJob(listen_for_events, RECONNECT_DELAY_SECONDS)]):
+        yield

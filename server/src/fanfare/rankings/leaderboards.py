@@ -1,0 +1,93 @@
+from uuid import UUID
+
+from sqlalchemy import Executable, bindparam, exists, func, select, true, union
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from fanfare.models.match import Match
+from fanfare.models.party import Membership
+from fanfare.models.prediction import Prediction
+from fanfare.models.ranking import GlobalLeader
+from fanfare.models.user import User
+from fanfare.parties.access import PartyNotFoundError
+from fanfare.predictions.rules import EXACT_HIT_POINTS, IS_MATCH_LIVE, LIVE_POINTS
+from fanfare.predictions.statements import PLAYER_ID
+from fanfare.rankings.aggregates import GLOBAL_LEADER_COUNT
+from fanfare.rankings.expressions import (
+    HAS_RESULTS,
+    build_global_rank,
+    build_shared_rank,
+    select_totals,
+)
+from fanfare.rankings.schemas import GlobalLeaderboard, PartyLeaderboardRow, RankingRow
+
+TOTALS = select_totals(User.id)
+BEST_FIRST = (TOTALS.c.points.desc(), TOTALS.c.exact_hits.desc())
+SELECT_PLAYERS = select(User.id.label("user_id"), User.display_name, TOTALS).join_from(
+    User, TOTALS, true()
+)
+SELECT_RANKED_PLAYERS = SELECT_PLAYERS.add_columns(
+    build_shared_rank(TOTALS.c.points, TOTALS.c.exact_hits).label("rank")
+)
+
+
+def build_party_query() -> Executable:
+    live = (
+        select(
+            func.coalesce(func.sum(LIVE_POINTS), 0).label("points"),
+            func.count().filter(LIVE_POINTS == EXACT_HIT_POINTS).label("exact_hits"),
+        )
+        .join_from(Match, Prediction)
+        .where(IS_MATCH_LIVE, Prediction.user_id == User.id)
+        .lateral()
+    )
+    live_rank = build_shared_rank(
+        TOTALS.c.points + live.c.points,
+        TOTALS.c.exact_hits + live.c.exact_hits,
+        is_ranked=HAS_RESULTS | exists().where(IS_MATCH_LIVE),
+    )
+    return (
+        SELECT_RANKED_PLAYERS.add_columns(
+            live.c.points.label("live_points"), live_rank.label("live_rank")
+        )
+        .join(live, true())
+        .join(Membership, Membership.user_id == User.id)
+        .where(Membership.party_id == bindparam("party_id"))
+        .order_by(*BEST_FIRST, Membership.joined_at, User.id)
+    )
+
+
+def build_global_query() -> Executable:
+    # The oldest accounts complete the list while fewer than 100 players have points.
+    oldest_users = select(User.id).order_by(User.created_at, User.id).limit(GLOBAL_LEADER_COUNT)
+    candidates = union(select(GlobalLeader.user_id), oldest_users).subquery()
+    return (
+        SELECT_RANKED_PLAYERS.join(candidates, candidates.c.user_id == User.id)
+        .order_by(*BEST_FIRST, User.created_at, User.id)
+        .limit(GLOBAL_LEADER_COUNT)
+    )
+
+
+SELECT_PARTY_ROWS = build_party_query()
+SELECT_GLOBAL_ROWS = build_global_query()
+SELECT_OWN_ROW = SELECT_PLAYERS.add_columns(build_global_rank(TOTALS).label("rank")).where(
+    User.id == PLAYER_ID
+)
+
+
+async def list_party_rows(
+    session: AsyncSession, party_id: UUID, user_id: UUID
+) -> list[PartyLeaderboardRow]:
+    result = await session.execute(SELECT_PARTY_ROWS, {"party_id": party_id})
+    rows = [PartyLeaderboardRow.model_validate(row) for row in result]
+    if not any(row.user_id == user_id for row in rows):
+        raise PartyNotFoundError(party_id)
+    return rows
+
+
+async def get_global_leaderboard(session: AsyncSession, user_id: UUID) -> GlobalLeaderboard:
+    rows = await session.execute(SELECT_GLOBAL_ROWS)
+    own_rows = await session.execute(SELECT_OWN_ROW, {"player_id": user_id})
+    return GlobalLeaderboard(
+        rows=[RankingRow.model_validate(row) for row in rows],
+        own_row=RankingRow.model_validate(own_rows.one()),
+    )

@@ -1,0 +1,102 @@
+"""The only queries that return another player's prediction."""
+
+from uuid import UUID
+
+from sqlalchemy import Executable, bindparam, func, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from fanfare.core.errors import ConflictError, ErrorCode, NotFoundError
+from fanfare.models.match import STARTED_STATUSES, Match
+from fanfare.models.party import Membership, Party
+from fanfare.models.prediction import Prediction
+from fanfare.models.user import User
+from fanfare.parties.access import get_joined_party, get_membership
+from fanfare.predictions.rules import LIVE_POINTS
+from fanfare.predictions.schemas import PredictionList
+from fanfare.predictions.statements import PLAYER_ID, SELECT_FINISHED_PREDICTIONS
+from fanfare.rankings.outcome_counts import get_outcome_counts
+from fanfare.rankings.schemas import (
+    MatchPredictions,
+    MemberPrediction,
+    OutcomeCounts,
+    PartyPredictions,
+)
+
+
+def build_party_predictions_query() -> Executable:
+    own_membership = aliased(Membership)
+    prediction = (
+        select(
+            Prediction.home_goals,
+            Prediction.away_goals,
+            Prediction.points,
+            LIVE_POINTS.label("live_points"),
+        )
+        .join_from(Prediction, Match)
+        .where(Prediction.user_id == Membership.user_id, Match.id == bindparam("match_id"))
+        # The limit makes PostgreSQL look up each member instead of scanning the match's rows.
+        .limit(1)
+        .lateral()
+    )
+    display_name = select(User.display_name).where(User.id == Membership.user_id)
+    return (
+        select(
+            Party.id.label("party_id"),
+            Party.name.label("party_name"),
+            Membership.user_id,
+            display_name.label("display_name"),
+            prediction,
+        )
+        .join_from(own_membership, Party)
+        .join(Membership, Membership.party_id == Party.id)
+        .outerjoin(prediction, true())
+        .where(own_membership.user_id == PLAYER_ID)
+        .order_by(
+            own_membership.joined_at,
+            Party.name,
+            func.coalesce(prediction.c.live_points, prediction.c.points).desc().nulls_last(),
+            Membership.joined_at,
+        )
+    )
+
+
+SELECT_PARTY_PREDICTIONS = build_party_predictions_query()
+
+
+async def get_match_predictions(
+    session: AsyncSession, match_id: UUID, user_id: UUID
+) -> MatchPredictions:
+    status = await session.scalar(select(Match.status).where(Match.id == match_id))
+    if status is None:
+        raise NotFoundError(ErrorCode.MATCH_NOT_FOUND, f"No match with id={match_id}")
+    if status not in STARTED_STATUSES:
+        message = f"Predictions are hidden while the match's status is '{status}'"
+        raise ConflictError(ErrorCode.PREDICTIONS_HIDDEN, message)
+    return MatchPredictions(
+        outcome_counts=OutcomeCounts.model_validate(await get_outcome_counts(session, match_id)),
+        parties=await list_party_predictions(session, match_id, user_id),
+    )
+
+
+async def list_party_predictions(
+    session: AsyncSession, match_id: UUID, user_id: UUID
+) -> list[PartyPredictions]:
+    parameters = {"match_id": match_id, "player_id": user_id}
+    parties: dict[UUID, PartyPredictions] = {}
+    for row in await session.execute(SELECT_PARTY_PREDICTIONS, parameters):
+        if row.party_id not in parties:
+            parties[row.party_id] = PartyPredictions(
+                id=row.party_id, name=row.party_name, members=[]
+            )
+        parties[row.party_id].members.append(MemberPrediction.model_validate(row))
+    return list(parties.values())
+
+
+async def list_member_predictions(
+    session: AsyncSession, party_id: UUID, user_id: UUID, member_id: UUID
+) -> PredictionList:
+    await get_joined_party(session, party_id, user_id)
+    await get_membership(session, party_id, member_id)
+    rows = await session.execute(SELECT_FINISHED_PREDICTIONS, {"player_id": member_id})
+    return PredictionList.model_validate({"predictions": rows.all()})
