@@ -8,9 +8,11 @@ from contextlib import contextmanager
 from urllib.parse import urlsplit
 
 import asyncpg
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from fanfare.core.settings import DatabaseSettings
 from fanfare.migrations.upgrade import upgrade_database
+from fanfare.models.base import Base
 
 DEFAULT_DATABASE_URL = "postgresql://localhost/fanfare_dev"
 
@@ -43,3 +45,8 @@ def create_temporary_database() -> Iterator[str]:
         yield database_url
     finally:
         asyncio.run(execute_maintenance_statement(f"DROP DATABASE {database_name} WITH (FORCE)"))
+
+
+async def delete_all_rows(session: AsyncSession) -> None:
+    for table in reversed(Base.metadata.sorted_tables):
+        await session.execute(table.delete())
