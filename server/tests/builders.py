@@ -6,8 +6,10 @@ from uuid import uuid4
 from fanfare.models.match import Goal, Match
 from fanfare.models.party import Invitation, Membership, Party
 from fanfare.models.prediction import Prediction
+from fanfare.models.ranking import ScoreTotal
 from fanfare.models.tournament import Team, Tournament
 from fanfare.models.user import SignIn, User
+from fanfare.rankings.aggregates import change_player_count
 
 NOW = datetime(2022, 12, 1, 12, 0, tzinfo=UTC)
 
@@ -76,6 +78,7 @@ async def create_goal(session, match, **overrides):
 
 async def create_user(session, **overrides):
     defaults = {"email": f"{uuid4().hex}@example.com", "display_name": "Player", "created_at": NOW}
+    await change_player_count(session, 1)
     return await commit_row(session, User(**defaults | overrides))
 
 
@@ -117,3 +120,16 @@ async def create_invitation(session, party, email, **overrides):
         "created_at": NOW,
     }
     return await commit_row(session, Invitation(**defaults | overrides))
+
+
+async def add_members(session, party, member_count):
+    for _ in range(member_count):
+        await create_membership(session, party, await create_user(session))
+
+
+async def create_totals(session, user, *, exact_hits=0, result_hits=0):
+    points = 3 * exact_hits + result_hits
+    totals = ScoreTotal(
+        user_id=user.id, points=points, exact_hits=exact_hits, result_hits=result_hits
+    )
+    return await commit_row(session, totals)

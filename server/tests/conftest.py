@@ -1,17 +1,23 @@
+import asyncio
+import socket
 from datetime import timedelta
 
 import pytest
+import uvicorn
 from httpx import ASGITransport, AsyncClient
 
-from dev.databases import create_temporary_database
+from dev.databases import create_temporary_database, delete_all_rows
 from dev.stand_ins import FixedClock, FixedCodeGenerator, InMemoryMailSender
+from fanfare.api.server_options import UVICORN_OPTIONS
 from fanfare.app import create_app
 from fanfare.core.database import open_database
 from fanfare.core.services import ApiServices
 from fanfare.core.settings import ApiSettings
 from fanfare.core.tokens import Identity, encode_token
-from fanfare.models.base import Base
+from fanfare.feed.importer import import_feed
+from fanfare.rankings.scoring import score_pending_matches
 from tests.builders import NOW, create_sign_in, create_user
+from tests.feed_builders import StaticFeed, build_feed
 
 
 @pytest.fixture(scope="session")
@@ -30,8 +36,7 @@ async def shared_session_factory(database_url):
 async def session_factory(shared_session_factory):
     """A session factory for an empty database."""
     async with shared_session_factory.begin() as session:
-        for table in reversed(Base.metadata.sorted_tables):
-            await session.execute(table.delete())
+        await delete_all_rows(session)
     return shared_session_factory
 
 
@@ -74,6 +79,17 @@ async def app(settings, services, session_factory):
 
 
 @pytest.fixture
+async def server_address(app):
+    """The loopback address at which uvicorn serves `app`."""
+    listener = socket.create_server(("127.0.0.1", 0))
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", **UVICORN_OPTIONS))
+    serving = asyncio.create_task(server.serve([listener]))
+    yield f"127.0.0.1:{listener.getsockname()[1]}"
+    server.should_exit = True
+    await serving
+
+
+@pytest.fixture
 def client(app):
     """An HTTP client that is signed out."""
     return AsyncClient(transport=ASGITransport(app), base_url="http://test")
@@ -102,3 +118,18 @@ async def player(session):
 @pytest.fixture
 async def player_client(create_client, player):
     return await create_client(player)
+
+
+@pytest.fixture
+def import_matches(session_factory, clock):
+    """A function that imports and scores match records, and returns the reported problems."""
+
+    async def import_matches(*records, **feed_overrides):
+        score_feed = StaticFeed(build_feed(*records, **feed_overrides), clock.now())
+        async with session_factory.begin() as session:
+            report = await import_feed(session, score_feed, clock)
+        async with session_factory.begin() as session:
+            await score_pending_matches(session)
+        return report.problems
+
+    return import_matches

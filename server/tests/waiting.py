@@ -1,4 +1,5 @@
 import asyncio
+import json
 
 from sqlalchemy import text
 
@@ -28,3 +29,7 @@ async def wait_until_blocked(session_factory):
             return await session.scalar(COUNT_BLOCKED_CONNECTIONS)
 
     await wait_until(count_blocked_connections)
+
+
+async def receive_json(websocket):
+    return json.loads(await asyncio.wait_for(websocket.recv(), TIMEOUT_SECONDS))

@@ -2,6 +2,7 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 
 from fanfare.app import create_app
+from tests.responses import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -17,7 +18,7 @@ JSON_HEADERS = {"Content-Type": "application/json"}
 async def test_returns_error_code(client, method, path, expected_status, expected_code):
     response = await client.request(method, path)
 
-    assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
+    assert get_error(response) == (expected_status, expected_code)
 
 
 @pytest.mark.parametrize("content", [b"{", b"\xff\xfe\xfd", b'{"\\ud800": 1}', b"[" * 5000])
@@ -38,7 +39,7 @@ async def test_accepts_body_of_64_kilobytes(player_client):
 async def test_rejects_body_over_64_kilobytes(client):
     response = await client.post("/predictions/batch", content=b" " * 65537)
 
-    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+    assert get_error(response) == (413, "body_too_large")
 
 
 async def test_rejects_chunked_body_over_64_kilobytes(client):
@@ -48,7 +49,7 @@ async def test_rejects_chunked_body_over_64_kilobytes(client):
 
     response = await client.post("/predictions/batch", content=generate_chunks())
 
-    assert (response.status_code, response.json()["code"]) == (413, "body_too_large")
+    assert get_error(response) == (413, "body_too_large")
 
 
 async def test_health_succeeds_when_database_answers(client):
@@ -64,4 +65,4 @@ async def test_health_fails_when_database_is_unreachable(settings, services, tmp
     async with app.router.lifespan_context(app):
         response = await AsyncClient(transport=ASGITransport(app)).get("http://test/health")
 
-    assert (response.status_code, response.json()["code"]) == (503, "database_unavailable")
+    assert get_error(response) == (503, "database_unavailable")

@@ -1,0 +1,182 @@
+"""Faults injected into the production commands, which use the system clock."""
+
+import asyncio
+import json
+import socket
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import select, text
+from websockets.asyncio.client import connect
+
+from fanfare.models.alert import AlertEvent
+from fanfare.models.match import Match
+from fanfare.models.outbox import QueuedMail
+from fanfare.models.prediction import Prediction
+from fanfare.models.ranking import ScoreTotal
+from tests.builders import create_prediction
+from tests.feed_builders import (
+    build_finished_record,
+    build_goal,
+    build_live_record,
+    build_scheduled_record,
+    load_match,
+)
+from tests.smtp_server import run_smtp_server
+from tests.waiting import receive_json, wait_until, wait_until_blocked
+
+EMAIL = "ana@example.com"
+DEVICE_CREDENTIALS = {"installId": str(uuid4()), "token": str(uuid4())}
+GOAL_RECORD = build_live_record(1, 0, goals=[build_goal("JPN", 68)])
+TERMINATE_COMMAND_CONNECTIONS = text(
+    "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+    " WHERE datname = current_database() AND application_name = 'command'"
+)
+
+
+@pytest.fixture
+def environment(environment, database_url):
+    separator = "&" if "?" in database_url else "?"
+    return environment | {"DATABASE_URL": f"{database_url}{separator}application_name=command"}
+
+
+@pytest.fixture
+async def sign_in_secrets(api_client, environment):
+    """Signs `api_client` in through real SMTP, and returns the code and both tokens."""
+    with run_smtp_server(int(environment["SMTP_PORT"])) as inbox:
+        await api_client.post("/auth/code/request", json={"email": EMAIL})
+    code = inbox.messages[0]["Subject"][:6]
+    tokens = (
+        await api_client.post("/auth/code/verify", json={"email": EMAIL, "code": code})
+    ).json()
+    api_client.headers["Authorization"] = f"Bearer {tokens['accessToken']}"
+    return [code, tokens["accessToken"], tokens["refreshToken"]]
+
+
+@pytest.fixture
+async def unscored_exact_prediction(import_matches, session, player, write_feed):
+    await import_matches(build_scheduled_record())
+    await create_prediction(session, player, await load_match(session), (2, 1))
+    write_feed(build_finished_record(2, 1))
+
+
+async def connect_device(api_client):
+    device = {"token": DEVICE_CREDENTIALS["token"], "platform": "ios", "alertScope": "all"}
+    await api_client.put(
+        "/device", json=device, headers={"X-Install-Id": DEVICE_CREDENTIALS["installId"]}
+    )
+    stream = await connect(str(api_client.base_url.copy_with(scheme="ws", path="/alerts/stream")))
+    await stream.send(json.dumps(DEVICE_CREDENTIALS))
+    return stream
+
+
+async def invite_guest(api_client, session):
+    """Return once the worker has started to send the invitation."""
+    party = (await api_client.post("/parties", json={"name": "Family"})).json()
+    await api_client.post(f"/parties/{party['id']}/invites", json={"emails": ["guest@example.com"]})
+    await wait_until(lambda: session.scalar(select(QueuedMail.attempt_count)))
+
+
+@pytest.mark.usefixtures("unscored_exact_prediction")
+async def test_next_worker_completes_scoring_of_killed_worker(
+    start_command, session, session_factory
+):
+    async with session_factory.begin() as blocking_session:
+        await blocking_session.execute(select(Prediction).with_for_update())
+        worker = start_command("worker")
+        await wait_until_blocked(session_factory)
+        worker.kill()
+
+    start_command("worker")
+
+    assert await wait_until(lambda: session.scalar(select(ScoreTotal.points))) == 3
+
+
+async def test_second_and_restarted_workers_repeat_no_alert(start_command, write_feed, session):
+    write_feed(GOAL_RECORD)
+    workers = [start_command("worker"), start_command("worker")]
+    await wait_until(lambda: load_match(session))
+    for worker in workers:
+        worker.kill()
+    write_feed(GOAL_RECORD | {"minute": 70})
+
+    start_command("worker")
+    await wait_until(lambda: session.scalar(select(Match.minute)))
+
+    assert list(await session.scalars(select(AlertEvent.type))) == ["goal"]
+
+
+async def test_alert_arrives_after_database_connections_are_lost(
+    api_client, start_command, write_feed, session
+):
+    write_feed(build_live_record(0, 0))
+    start_command("worker")
+    await wait_until(lambda: load_match(session))
+
+    async with await connect_device(api_client) as stream:
+        write_feed(GOAL_RECORD)
+        await stream.send(json.dumps({"acknowledgedKey": (await receive_json(stream))["key"]}))
+        await session.execute(TERMINATE_COMMAND_CONNECTIONS)
+        write_feed(build_live_record(0, 0))
+        alert = await receive_json(stream)
+
+    assert alert["type"] == "goalDisallowed"
+
+
+async def test_api_recovers_after_database_connections_are_lost(api_client, session):
+    await session.execute(TERMINATE_COMMAND_CONNECTIONS)
+
+    responses = [await api_client.get("/health") for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [503, 200]
+
+
+@pytest.mark.usefixtures("sign_in_secrets")
+async def test_hanging_smtp_server_delays_no_import(
+    api_client, start_command, write_feed, session, environment, log_path
+):
+    with socket.create_server(("127.0.0.1", int(environment["SMTP_PORT"]))):
+        start_command("worker")
+        await invite_guest(api_client, session)
+
+        write_feed(GOAL_RECORD)
+        await wait_until(lambda: load_match(session))
+
+        assert "Will retry the e-mail" not in log_path.read_text()
+
+
+async def test_hanging_smtp_server_blocks_no_other_request(api_client, environment):
+    with socket.create_server(("127.0.0.1", int(environment["SMTP_PORT"]))) as listener:
+        code_requests = asyncio.gather(
+            *(
+                api_client.post("/auth/code/request", json={"email": f"{index}{EMAIL}"})
+                for index in range(15)
+            )
+        )
+        listener.settimeout(20)
+        connections = [(await asyncio.to_thread(listener.accept))[0] for _ in range(15)]
+
+        response = await api_client.get("/health")
+
+        for connection in connections:
+            connection.close()
+    await code_requests
+    assert response.status_code == 200
+
+
+async def test_logs_hold_no_secret_or_address(
+    api_client, sign_in_secrets, start_command, session, log_path
+):
+    password = "correct horse"
+    start_command("worker")
+
+    await api_client.put("/me/password", json={"password": password})
+    await invite_guest(api_client, session)
+    await api_client.post("/auth/password", json={"email": EMAIL, "password": password * 2})
+    await api_client.post("/auth/code/request", json={"email": "other@example.com"})
+    await (await connect_device(api_client)).close()
+
+    log_text = log_path.read_text()
+    private_values = [*sign_in_secrets, *DEVICE_CREDENTIALS.values(), password, "@example.com"]
+    assert "Could not send a sign-in code" in log_text
+    assert [value for value in private_values if value in log_text] == []

@@ -1,0 +1,77 @@
+from datetime import UTC, datetime, timedelta
+
+import pytest
+
+from dev.dev_database import ForeignDatabaseError, prepare_database
+from dev.replay import build_feed
+from dev.replay_feed import compute_initial_shift
+
+
+def get_matches(tournament_time):
+    feed = build_feed(datetime.fromisoformat(tournament_time), timedelta(0))
+    return {match["providerId"]: match for match in feed["matches"]}
+
+
+@pytest.mark.parametrize("minute", [0, 1, 2, 17, 31, 32, 59])
+def test_starts_in_second_half_of_two_matches(minute):
+    now = datetime(2027, 1, 9, 17, minute, 59, tzinfo=UTC)
+
+    matches = build_feed(now, compute_initial_shift(now))["matches"]
+
+    assert [
+        (match["providerId"], match["minute"] > 45)
+        for match in matches
+        if match["status"] == "live"
+    ] == [
+        ("E-CRC-GER", True),
+        ("E-ESP-JPN", True),
+    ]
+
+
+@pytest.mark.parametrize(
+    ("time", "expected_state"),
+    [
+        ("18:59", ("scheduled", None, None)),
+        ("19:09", ("live", 0, 0)),
+        ("19:10", ("live", 0, 1)),
+        ("19:50", ("halftime", 0, 1)),
+        ("20:07", ("live", 2, 1)),
+        ("20:49", ("finished", 2, 1)),
+    ],
+)
+def test_reveals_score_in_real_time(time, expected_state):
+    match = get_matches(f"2022-12-01T{time}Z")["E-ESP-JPN"]
+
+    assert (match["status"], match["homeScore"], match["awayScore"]) == expected_state
+
+
+@pytest.mark.parametrize(
+    ("date", "expected_teams"),
+    [("2022-12-13", (None, None)), ("2022-12-14", ("ARG", None)), ("2022-12-15", ("ARG", "FRA"))],
+)
+def test_reveals_finalists_after_their_semi_finals(date, expected_teams):
+    final = get_matches(f"{date}T12:00Z")["final"]
+
+    assert (final["homeTeam"], final["awayTeam"]) == expected_teams
+
+
+def test_ends_with_64_matches_and_172_goals():
+    matches = get_matches("2023-01-01T00:00Z").values()
+
+    assert (len(matches), sum(len(match["goals"]) for match in matches)) == (64, 172)
+
+
+async def test_every_snapshot_of_advancing_replay_is_valid(import_matches, clock):
+    problems = []
+    for advanced_hours in range(0, 450, 17):
+        problems += await import_matches(
+            **build_feed(clock.now(), timedelta(hours=-advanced_hours))
+        )
+
+    assert problems == []
+
+
+@pytest.mark.parametrize("should_reset", [False, True])
+async def test_refuses_database_that_it_did_not_seed(settings, should_reset):
+    with pytest.raises(ForeignDatabaseError):
+        await prepare_database(settings, should_reset=should_reset)

@@ -1,0 +1,127 @@
+import asyncio
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import select
+
+from fanfare.core.services import RecipientRefusedError
+from fanfare.mail.outbox import send_due_mail
+from fanfare.models.outbox import QueuedMail
+from tests.builders import create_party
+
+
+class RefusingMailSender:
+    async def send_mail(self, message):
+        raise RecipientRefusedError("550")
+
+
+@pytest.fixture
+async def invite_addresses(player_client, player, session):
+    party = await create_party(session, player, name="Third Floor")
+
+    async def invite_addresses(*emails, **fields):
+        response = await player_client.post(
+            f"/parties/{party.id}/invites", json={"emails": emails, **fields}
+        )
+        return response.json()["invitations"]
+
+    return invite_addresses
+
+
+@pytest.fixture
+def run_outbox(session_factory, mail_sender, clock):
+    return lambda: send_due_mail(session_factory, mail_sender, clock)
+
+
+@pytest.mark.parametrize(
+    ("language", "expected_subject"),
+    [
+        ("en", "Robin invited you to Third Floor on Fanfare"),
+        ("es", "Robin te ha invitado a Third Floor en Fanfare"),
+        ("nl", "Robin nodigt je uit voor Third Floor op Fanfare"),
+    ],
+)
+async def test_sends_invitation_in_requested_language(
+    invite_addresses, run_outbox, mail_sender, language, expected_subject
+):
+    await invite_addresses("ana@example.com", language=language)
+
+    await run_outbox()
+
+    assert [message.subject for message in mail_sender.messages] == [expected_subject]
+
+
+async def test_defaults_to_language_of_inviter(
+    player_client, invite_addresses, run_outbox, mail_sender
+):
+    await player_client.patch("/me", json={"language": "nl"})
+    await invite_addresses("ana@example.com")
+
+    await run_outbox()
+
+    assert "log in met ana@example.com" in mail_sender.messages[0].text_body
+
+
+async def test_does_not_repeat_delivered_mail(invite_addresses, run_outbox, mail_sender, clock):
+    await invite_addresses("ana@example.com")
+    await run_outbox()
+    clock.advance_time(timedelta(days=1))
+
+    await run_outbox()
+
+    assert len(mail_sender.messages) == 1
+
+
+async def test_delivers_after_smtp_recovers(invite_addresses, run_outbox, mail_sender, clock):
+    await invite_addresses("ana@example.com")
+    mail_sender.is_available = False
+    await run_outbox()
+    mail_sender.is_available = True
+    clock.advance_time(timedelta(seconds=15))
+
+    await run_outbox()
+
+    assert len(mail_sender.messages) == 1
+
+
+async def test_doubles_retry_delay_up_to_15_minutes(
+    invite_addresses, run_outbox, mail_sender, clock, session
+):
+    await invite_addresses("ana@example.com")
+    mail_sender.is_available = False
+
+    delays = []
+    for _ in range(8):
+        await run_outbox()
+        delays.append(await session.scalar(select(QueuedMail.next_attempt_at)) - clock.now())
+        clock.advance_time(delays[-1])
+
+    assert [delay.seconds for delay in delays] == [15, 30, 60, 120, 240, 480, 900, 900]
+
+
+async def test_drops_mail_to_refused_recipient(invite_addresses, session_factory, clock, session):
+    await invite_addresses("ana@example.com")
+
+    await send_due_mail(session_factory, RefusingMailSender(), clock)
+
+    assert await session.scalar(select(QueuedMail)) is None
+
+
+async def test_revoking_cancels_unsent_mail(
+    player_client, invite_addresses, run_outbox, mail_sender
+):
+    [invitation] = await invite_addresses("ana@example.com")
+    await player_client.post(f"/invites/{invitation['id']}/revoke")
+
+    await run_outbox()
+
+    assert mail_sender.messages == []
+
+
+async def test_concurrent_workers_send_each_mail_once(invite_addresses, run_outbox, mail_sender):
+    emails = [f"guest{index}@example.com" for index in range(10)]
+    await invite_addresses(*emails)
+
+    await asyncio.gather(run_outbox(), run_outbox(), run_outbox())
+
+    assert sorted(message.recipient for message in mail_sender.messages) == emails

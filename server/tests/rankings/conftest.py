@@ -1,0 +1,43 @@
+from datetime import timedelta
+
+import pytest
+
+from fanfare.rankings.aggregates import rebuild_global_ranking
+from tests.builders import (
+    NOW,
+    create_membership,
+    create_party,
+    create_started_match,
+    create_totals,
+    create_user,
+)
+
+
+@pytest.fixture
+async def party(session, player):
+    return await create_party(session, player, name="Third Floor")
+
+
+@pytest.fixture
+def add_opponent(session, party):
+    """A function that adds a member who signed up and joined `minutes_later` than the owner."""
+
+    async def add_opponent(name, *, minutes_later=1, **hits):
+        joined_at = NOW + timedelta(minutes=minutes_later)
+        user = await create_user(session, display_name=name, created_at=joined_at)
+        await create_membership(session, party, user, joined_at=joined_at)
+        await create_totals(session, user, **hits)
+        return user
+
+    return add_opponent
+
+
+@pytest.fixture
+def publish_ranking(session):
+    """A function that ranks the stored totals as if a first result had produced them."""
+
+    async def publish_ranking():
+        await rebuild_global_ranking(session)
+        await create_started_match(session, "finished", (0, 0))
+
+    return publish_ranking

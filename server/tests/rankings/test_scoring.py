@@ -1,0 +1,148 @@
+import asyncio
+
+import pytest
+from sqlalchemy import select, update
+
+from fanfare.models.match import Match
+from fanfare.models.prediction import Prediction
+from fanfare.rankings.scoring import score_pending_matches
+from tests.builders import create_prediction
+from tests.feed_builders import (
+    build_finished_record,
+    build_live_record,
+    build_scheduled_record,
+    load_match,
+)
+from tests.waiting import wait_until_blocked
+
+
+@pytest.fixture
+async def predict_score(import_matches, session, player):
+    await import_matches(build_scheduled_record())
+    match = await load_match(session)
+    return lambda *score: create_prediction(session, player, match, score)
+
+
+async def get_points(session):
+    return await session.scalar(select(Prediction.points))
+
+
+async def get_totals(client):
+    challenge = (await client.get("/me/challenge")).json()
+    return {key: challenge[key] for key in ("points", "exactHits", "resultHits")}
+
+
+async def store_unscored_result(session, home_score, away_score):
+    await session.execute(
+        update(Match).values(
+            status="finished", home_score=home_score, away_score=away_score, needs_scoring=True
+        )
+    )
+    await session.commit()
+
+
+async def run_scoring(session_factory):
+    async with session_factory.begin() as session:
+        await score_pending_matches(session)
+
+
+@pytest.mark.parametrize(
+    ("predicted_score", "expected_totals"),
+    [
+        ((2, 1), {"points": 3, "exactHits": 1, "resultHits": 0}),
+        ((1, 0), {"points": 1, "exactHits": 0, "resultHits": 1}),
+        ((1, 1), {"points": 0, "exactHits": 0, "resultHits": 0}),
+        ((1, 2), {"points": 0, "exactHits": 0, "resultHits": 0}),
+    ],
+)
+async def test_adds_result_to_totals(
+    predict_score, import_matches, player_client, predicted_score, expected_totals
+):
+    await predict_score(*predicted_score)
+
+    await import_matches(build_finished_record(2, 1))
+
+    assert await get_totals(player_client) == expected_totals
+
+
+@pytest.mark.parametrize(
+    ("predicted_score", "expected_points"), [((3, 3), 3), ((2, 2), 1), ((2, 1), 0), ((7, 5), 0)]
+)
+async def test_shootout_leaves_a_draw(
+    predict_score, import_matches, session, predicted_score, expected_points
+):
+    await predict_score(*predicted_score)
+
+    await import_matches(
+        build_finished_record(3, 3, hasExtraTime=True, homeShootoutScore=4, awayShootoutScore=2)
+    )
+
+    assert await get_points(session) == expected_points
+
+
+@pytest.mark.parametrize(
+    "record",
+    [build_scheduled_record(), build_live_record(0, 0), build_finished_record(None, None)],
+    ids=["scheduled", "live", "finished without score"],
+)
+async def test_stores_no_points_without_final_score(predict_score, import_matches, session, record):
+    await predict_score(0, 0)
+
+    await import_matches(record)
+
+    assert await get_points(session) is None
+
+
+async def test_correction_replaces_points(predict_score, import_matches, player_client):
+    await predict_score(2, 1)
+    await import_matches(build_finished_record(2, 1))
+
+    await import_matches(build_finished_record(3, 1))
+
+    assert await get_totals(player_client) == {"points": 1, "exactHits": 0, "resultHits": 1}
+
+
+async def test_leaving_finished_clears_points(predict_score, import_matches, session):
+    await predict_score(2, 1)
+    await import_matches(build_finished_record(2, 1))
+
+    await import_matches(build_live_record(2, 1))
+
+    assert await get_points(session) is None
+
+
+async def test_cancelled_match_earns_zero(predict_score, import_matches, session):
+    await predict_score(2, 1)
+    await import_matches(build_finished_record(2, 1))
+
+    await import_matches(build_finished_record(2, 1, status="cancelled"))
+
+    assert await get_points(session) == 0
+
+
+async def test_concurrent_workers_add_points_once(
+    predict_score, session, session_factory, player_client
+):
+    await predict_score(2, 1)
+    await store_unscored_result(session, 2, 1)
+
+    await asyncio.gather(*(run_scoring(session_factory) for _ in range(4)))
+
+    assert (await get_totals(player_client))["points"] == 3
+
+
+async def test_scores_correction_imported_during_scoring(
+    predict_score, session, session_factory, player_client
+):
+    await predict_score(2, 1)
+    await store_unscored_result(session, 2, 1)
+    async with session_factory.begin() as blocking_session:
+        await blocking_session.execute(select(Prediction).with_for_update())
+        first_run = asyncio.create_task(run_scoring(session_factory))
+        await wait_until_blocked(session_factory)
+        await store_unscored_result(session, 3, 1)
+    await first_run
+
+    await run_scoring(session_factory)
+
+    assert await get_totals(player_client) == {"points": 1, "exactHits": 0, "resultHits": 1}
