@@ -1,0 +1,54 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+
+import { isRefusal } from '@data/api/ApiError';
+import type { KeyValueStorage, Unsubscribe } from '@domain/services';
+
+const CACHE_FORMAT_VERSION = '1';
+
+export type QueryCache = {
+  queryClient: QueryClient;
+  startPersisting(): Unsubscribe;
+};
+
+/** Restores the cached responses, which never expire. */
+export async function loadQueryCache(storage: KeyValueStorage): Promise<QueryCache> {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        gcTime: Infinity,
+        refetchOnReconnect: 'always',
+        refetchOnWindowFocus: 'always',
+        retry: (previousFailureCount, error) => previousFailureCount < 1 && !isRefusal(error),
+      },
+      // An action fails at once when offline, instead of running at some later time.
+      mutations: { networkMode: 'always' },
+    },
+  });
+  const options = {
+    queryClient,
+    persister: createAsyncStoragePersister({ storage, key: 'fanfare.cache' }),
+    buster: CACHE_FORMAT_VERSION,
+  };
+  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch((error: unknown) =>
+    console.warn('The cached responses are unreadable and were discarded', error),
+  );
+  await queryClient.invalidateQueries();
+
+  return {
+    queryClient,
+    startPersisting: () =>
+      persistQueryClientSubscribe({
+        ...options,
+        dehydrateOptions: {
+          // The default would drop a query's data as soon as a refetch fails.
+          shouldDehydrateQuery: query => query.state.data !== undefined,
+          shouldDehydrateMutation: () => false,
+        },
+      }),
+  };
+}

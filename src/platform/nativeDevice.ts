@@ -1,0 +1,15 @@
+import { uuid } from 'expo-modules-core';
+import { Platform } from 'react-native';
+import { getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
+
+import type { Device } from '@domain/services';
+
+export const nativeDevice: Device = {
+  platform: Platform.OS === 'ios' ? 'ios' : 'android',
+  getLocale: () => ({
+    languageCodes: getLocales().map(locale => locale.languageCode),
+    timeZone: getTimeZone(),
+    uses24HourClock: uses24HourClock(),
+  }),
+  generateUuid: () => uuid.v4(),
+};
