@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Column } from '@ui/shared/components/Flex';
+import { Icon, type IconName } from '@ui/shared/components/Icon';
+import { Tile } from '@ui/shared/components/Tile';
+import { Typography } from '@ui/shared/components/Typography';
+import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { SPACING } from '@ui/shared/theme/metrics';
+
+type FormIntroProps = { icon: IconName; title: string; message: string };
+
+export function FormIntro({ icon, title, message }: FormIntroProps): ReactNode {
+  // On a small screen the keyboard leaves no room for the icon above the field.
+  const { isNarrow } = useContentWidth();
+  return (
+    <>
+      {!isNarrow && (
+        <View style={styles.icon}>
+          <Tile tone="primary" isLarge>
+            <Icon name={icon} size="lg" color="primary" />
+          </Tile>
+        </View>
+      )}
+      <Column>
+        <Typography role="heading" variant={isNarrow ? 'title' : 'headline'}>
+          {title}
+        </Typography>
+        <Typography color="muted">{message}</Typography>
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { marginTop: SPACING.sm },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePredictionsQuery } from '@data/queries/predictions';
+import { useMatchesQuery } from '@data/queries/tournament';
+import { QueryView } from '@ui/shared/components/QueryView';
+import { MatchListSkeleton } from '@ui/shared/components/Skeleton';
+import { StateView } from '@ui/shared/components/StateView';
+import { ResultList } from '@ui/shared/matches/ResultList';
+import { useAppNavigation } from '@ui/shared/routes';
+
+export function ResultsPage(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const matchesQuery = useMatchesQuery();
+  const { data: predictions = [] } = usePredictionsQuery(allPredictions => allPredictions);
+  const emptyState = (
+    <StateView
+      icon="whistle-outline"
+      title={t('results.emptyTitle')}
+      message={t('results.emptyHint')}
+      action={{ label: t('now.openCalendar'), onPress: () => navigation.navigate('Calendar') }}
+    />
+  );
+
+  return (
+    <QueryView query={matchesQuery} skeleton={<MatchListSkeleton />}>
+      {matches => (
+        <ResultList matches={matches} predictions={predictions} emptyState={emptyState} />
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,58 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Match } from '@data/api/generated/types.gen';
+import { useAppData } from '@data/appData';
+import { useOwnPrediction } from '@data/queries/predictions';
+import { SIDES } from '@domain/match';
+import { SECOND_MS } from '@domain/time';
+import { Badge } from '@ui/shared/components/Badge';
+import { Card } from '@ui/shared/components/Card';
+import { Row } from '@ui/shared/components/Flex';
+import { Typography } from '@ui/shared/components/Typography';
+import { joinDetails } from '@ui/shared/i18n/formatText';
+import { useLocale } from '@ui/shared/i18n/LocaleProvider';
+import { usePredictionStateBadge } from '@ui/shared/matches/badges';
+import { Flag } from '@ui/shared/matches/Flag';
+import { TeamName } from '@ui/shared/matches/TeamName';
+import { SPACING } from '@ui/shared/theme/metrics';
+
+import { GoalStepper } from './ScoreEditor';
+
+const AUTOSAVE_DELAY_MS = SECOND_MS;
+
+/** Holds no state: each tap is persisted in the queue, which delays the request. */
+export const BatchRow = memo(function BatchRow({ match }: { match: Match }): ReactNode {
+  const { formatStage, formatTime } = useLocale();
+  const { predictionQueue } = useAppData();
+  const prediction = useOwnPrediction(match.id);
+  const stateBadge = usePredictionStateBadge(prediction);
+
+  return (
+    <Card gap="sm" style={styles.card}>
+      <Row wrap justify="space-between" style={styles.header}>
+        <Typography variant="caption" color="muted">
+          {joinDetails(formatStage(match), formatTime(match.kickoffUtc))}
+        </Typography>
+        {stateBadge && <Badge {...stateBadge} />}
+      </Row>
+      {SIDES.map(side => (
+        <Row key={side}>
+          <Flag teamId={match[`${side}TeamId`]} size="sm" />
+          <TeamName teamId={match[`${side}TeamId`]} variant="strong" fill />
+          <GoalStepper
+            match={match}
+            side={side}
+            score={prediction}
+            onChange={score => predictionQueue.enqueueEdit(match.id, score, AUTOSAVE_DELAY_MS)}
+          />
+        </Row>
+      ))}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.sm, paddingBottom: SPACING.md, paddingRight: SPACING.md },
+  header: { minHeight: SPACING.xl },
+});

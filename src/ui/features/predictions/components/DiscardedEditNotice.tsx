@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useAppData } from '@data/appData';
+import { useUserId } from '@data/queries/session';
+import { useMatchQuery } from '@data/queries/tournament';
+import { formatScore } from '@domain/match';
+import { Notice } from '@ui/shared/components/Notice';
+import { useLocale } from '@ui/shared/i18n/LocaleProvider';
+
+/** Stays on screen, also across restarts, until the user dismisses it. */
+export function DiscardedEditNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { getTeamName } = useLocale();
+  const { predictionQueue } = useAppData();
+  const userId = useUserId();
+  const edit = useStore(predictionQueue.store, state =>
+    state.discardedEdits.find(item => item.userId === userId),
+  );
+  const { data: match } = useMatchQuery(edit?.matchId ?? '');
+  if (!edit) {
+    return null;
+  }
+
+  const message = t('prediction.discarded', {
+    score: formatScore(edit.homeGoals, edit.awayGoals),
+    home: getTeamName(match?.homeTeamId ?? null),
+    away: getTeamName(match?.awayTeamId ?? null),
+  });
+  return (
+    <Notice
+      icon="lock-outline"
+      title={t('prediction.closed')}
+      message={message}
+      onDismiss={() => predictionQueue.dismissDiscardedEdit(edit)}
+    />
+  );
+}

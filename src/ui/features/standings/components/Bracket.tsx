@@ -1,0 +1,120 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Path, Svg } from 'react-native-svg';
+
+import type { Match } from '@data/api/generated/types.gen';
+import { type BracketRound, buildBracketRounds } from '@domain/bracket';
+import { ListCard } from '@ui/shared/components/Card';
+import { Column, Row } from '@ui/shared/components/Flex';
+import { ScrollBody } from '@ui/shared/components/ScrollBody';
+import { Section, SectionHeader } from '@ui/shared/components/Section';
+import { useLocale } from '@ui/shared/i18n/LocaleProvider';
+import { MatchRow } from '@ui/shared/matches/MatchRow';
+import { SPACING, TRANSITION_MS } from '@ui/shared/theme/metrics';
+import { useTheme } from '@ui/shared/theme/useTheme';
+
+import { BRACKET_COLUMN_GAP, computeBracketLayout } from '../bracketLayout';
+import { BracketMatchCard } from './BracketMatchCard';
+
+const CARD_HEIGHT = 96;
+const MIN_CARD_WIDTH = 160;
+// The part of the third round that shows at the edge, as a hint that the bracket scrolls.
+const OVERFLOW_WIDTH = 12;
+const CARD_TRANSITION = LinearTransition.duration(TRANSITION_MS);
+
+export function Bracket({
+  matches,
+  emptyState,
+}: {
+  matches: Match[];
+  emptyState: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatDay } = useLocale();
+  const rounds = buildBracketRounds(matches);
+  const thirdPlaceMatch = matches.find(
+    match => match.stage === 'third' && match.status !== 'cancelled',
+  );
+  return (
+    <ScrollBody>
+      {rounds.length > 0 ? <RoundScroller rounds={rounds} /> : emptyState}
+      {thirdPlaceMatch && (
+        <Section title={t('stages.third')}>
+          <ListCard>
+            <MatchRow match={thirdPlaceMatch} caption={formatDay(thirdPlaceMatch.kickoffUtc)} />
+          </ListCard>
+        </Section>
+      )}
+    </ScrollBody>
+  );
+}
+
+function RoundScroller({ rounds }: { rounds: BracketRound[] }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
+  const visibleWidth = useSafeAreaFrame().width - SPACING.lg - OVERFLOW_WIDTH;
+  const cardWidth = Math.max(MIN_CARD_WIDTH, visibleWidth / 2 - BRACKET_COLUMN_GAP);
+  const columnWidth = cardWidth + BRACKET_COLUMN_GAP;
+  const { cards, connectorPath, width, height } = computeBracketLayout(
+    rounds,
+    Math.min(firstVisibleIndex, rounds.length - 1),
+    { cardWidth, cardHeight: CARD_HEIGHT },
+  );
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      snapToInterval={columnWidth}
+      decelerationRate="fast"
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) =>
+        setFirstVisibleIndex(Math.max(0, Math.round(nativeEvent.contentOffset.x / columnWidth)))
+      }
+      style={styles.scroller}
+    >
+      <Column style={styles.content}>
+        <Row style={styles.titles}>
+          {rounds.map(({ stage }) => (
+            <View key={stage} style={{ width: cardWidth }}>
+              <SectionHeader title={t(`stages.${stage}`)} />
+            </View>
+          ))}
+        </Row>
+        <View style={[styles.diagram, { width, height }]}>
+          <Svg width={width} height={height}>
+            <Path
+              d={connectorPath}
+              stroke={colors.muted}
+              strokeOpacity={0.5}
+              strokeWidth={1.5}
+              strokeLinejoin="round"
+              fill="none"
+            />
+          </Svg>
+          {cards.map(({ match, left, top }) => (
+            <Animated.View
+              key={match.id}
+              layout={CARD_TRANSITION}
+              style={[styles.card, { left, top, width: cardWidth }]}
+            >
+              <BracketMatchCard match={match} />
+            </Animated.View>
+          ))}
+        </View>
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { marginHorizontal: -SPACING.lg },
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  titles: { gap: BRACKET_COLUMN_GAP },
+  diagram: { overflow: 'hidden' },
+  card: { position: 'absolute', height: CARD_HEIGHT },
+});

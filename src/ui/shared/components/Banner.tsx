@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAnnouncement } from '@ui/shared/hooks/useAnnouncement';
+import { RADII, SPACING } from '@ui/shared/theme/metrics';
+import { useTheme } from '@ui/shared/theme/useTheme';
+
+import { Row } from './Flex';
+import { Icon, type IconName } from './Icon';
+import { TextButton } from './TextButton';
+import { Typography } from './Typography';
+
+type BannerProps = { icon: IconName; text: string; action?: { label: string; onPress(): void } };
+
+export function Banner({ icon, text, action }: BannerProps): ReactNode {
+  const { colors } = useTheme();
+  useAnnouncement(useIsFocused() ? text : undefined);
+  return (
+    <Row role="alert" style={[styles.banner, { backgroundColor: colors.accentTint }]}>
+      <Icon name={icon} color="accent" />
+      <Typography variant="captionStrong" color="accent" fill style={styles.text}>
+        {text}
+      </Typography>
+      {action && <TextButton color="text" {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.md, borderRadius: RADII.control },
+  text: { paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,70 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isRefusal } from '@data/api/ApiError';
+import { formatError } from '@ui/shared/i18n/formatText';
+
+import { Column } from './Flex';
+import { ScrollBody } from './ScrollBody';
+import { StateView } from './StateView';
+
+type QueryFallbackProps = { query: UseQueryResult<unknown>; skeleton: ReactNode };
+
+type QueryViewProps<Data> = {
+  query: UseQueryResult<Data>;
+  skeleton: ReactNode;
+  children(data: Data): ReactNode;
+};
+
+/** Renders cached data for as long as the server has not refused the query. */
+export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
+  if (query.data !== undefined && !isRefusal(query.error)) {
+    return children(query.data);
+  }
+  return (
+    <ScrollBody>
+      <QueryFallback query={query} skeleton={skeleton} />
+    </ScrollBody>
+  );
+}
+
+/** The loading, offline and error states of a query without data. */
+export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
+  const { t } = useTranslation();
+  const retryAction = { label: t('common.tryAgain'), onPress: query.refetch };
+
+  if (query.isPaused) {
+    return (
+      <StateView
+        icon="cloud-off-outline"
+        title={t('connection.offline')}
+        message={t('connection.offlineHint')}
+      />
+    );
+  }
+  if (isRefusal(query.error)) {
+    return (
+      <StateView
+        icon="lock-outline"
+        title={t('connection.unavailable')}
+        message={formatError(t, query.error)}
+      />
+    );
+  }
+  if (query.isError) {
+    return (
+      <StateView
+        icon="wifi-alert"
+        title={t('connection.loadFailed')}
+        message={t('connection.loadFailedHint')}
+        action={retryAction}
+      />
+    );
+  }
+  return (
+    <Column accessible role="progressbar" aria-label={t('common.loading')} gap="md">
+      {skeleton}
+    </Column>
+  );
+}

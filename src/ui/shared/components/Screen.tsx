@@ -1,0 +1,69 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppNavigation } from '@ui/shared/routes';
+import { HEADER_HEIGHT, SPACING } from '@ui/shared/theme/metrics';
+
+import { ConnectionBanner } from './ConnectionBanner';
+import { Column, Row } from './Flex';
+import { IconButton } from './IconButton';
+import { Typography } from './Typography';
+
+type ScreenLayoutProps = PropsWithChildren<{
+  title?: string;
+  headerAction?: ReactNode;
+  /** Stays in place above the scrolling content. */
+  toolbar?: ReactNode;
+  /** Stays in place above the keyboard and the home indicator. */
+  footer?: ReactNode;
+}>;
+
+export function Screen({
+  title,
+  headerAction,
+  toolbar,
+  footer,
+  children,
+}: ScreenLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
+      <Row gap="md" style={styles.header}>
+        <IconButton
+          icon="chevron-left"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+        {title !== undefined && (
+          <Typography role="heading" variant="title" numberOfLines={1} fill>
+            {title}
+          </Typography>
+        )}
+        {headerAction}
+      </Row>
+      <ConnectionBanner />
+      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      <View style={styles.screen}>{children}</View>
+      {footer && (
+        <Column style={[styles.footer, { paddingBottom: SPACING.md + insets.bottom }]}>
+          {footer}
+        </Column>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: { minHeight: HEADER_HEIGHT, paddingHorizontal: SPACING.lg },
+  toolbar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAppData } from '@data/appData';
+
+import { Column, Row } from './Flex';
+import { IconButton } from './IconButton';
+import { Typography } from './Typography';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+type StepperProps = {
+  label: string;
+  /** Undefined shows a dash. */
+  value: number | undefined;
+  max: number;
+  onStep(step: number): void;
+  isLarge?: boolean;
+};
+
+export function Stepper({ label, value, max, onStep, isLarge }: StepperProps): ReactNode {
+  const { t } = useTranslation();
+  const { haptics } = useAppData().services;
+  const valueText = String(value ?? '–');
+
+  function applyStep(step: number): void {
+    if (value === undefined || (value + step >= 0 && value + step <= max)) {
+      haptics.playSelection();
+      onStep(step);
+    }
+  }
+
+  const valueElement = (
+    <Typography
+      variant={isLarge ? 'giant' : 'title'}
+      color={value === undefined ? 'muted' : 'text'}
+      align="center"
+      style={styles.value}
+    >
+      {valueText}
+    </Typography>
+  );
+  const buttonStyle = isLarge && styles.largeButton;
+  return (
+    <Column
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={event =>
+        applyStep(event.nativeEvent.actionName === 'increment' ? 1 : -1)
+      }
+      align="center"
+    >
+      {isLarge && valueElement}
+      <Row gap={isLarge ? 'sm' : 'none'}>
+        <IconButton
+          icon="minus"
+          label={t('common.decrease', { name: label })}
+          onPress={() => applyStep(-1)}
+          style={buttonStyle}
+        />
+        {!isLarge && valueElement}
+        <IconButton
+          isPrimary
+          icon="plus"
+          label={t('common.increase', { name: label })}
+          onPress={() => applyStep(1)}
+          style={buttonStyle}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { minWidth: 40 },
+  largeButton: { width: 56, height: 56 },
+});

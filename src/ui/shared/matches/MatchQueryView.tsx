@@ -1,0 +1,35 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Match } from '@data/api/generated/types.gen';
+import { QueryView } from '@ui/shared/components/QueryView';
+import { ScrollBody } from '@ui/shared/components/ScrollBody';
+import { HeroListSkeleton } from '@ui/shared/components/Skeleton';
+import { StateView } from '@ui/shared/components/StateView';
+
+type MatchQueryViewProps = {
+  query: UseQueryResult<Match | null>;
+  children(match: Match): ReactNode;
+};
+
+export function MatchQueryView({ query, children }: MatchQueryViewProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <QueryView query={query} skeleton={<HeroListSkeleton />}>
+      {match => (
+        <ScrollBody>
+          {match ? (
+            children(match)
+          ) : (
+            <StateView
+              icon="soccer-field"
+              title={t('connection.unavailable')}
+              message={t('errors.match_not_found')}
+            />
+          )}
+        </ScrollBody>
+      )}
+    </QueryView>
+  );
+}

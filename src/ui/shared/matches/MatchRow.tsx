@@ -1,0 +1,113 @@
+import type { TFunction } from 'i18next';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+
+import type { Match } from '@data/api/generated/types.gen';
+import { useServerTime } from '@data/stores/useServerTime';
+import { formatMatchScore, formatScore, isFinished, isOpen } from '@domain/match';
+import { Badge, type BadgeProps } from '@ui/shared/components/Badge';
+import { Row } from '@ui/shared/components/Flex';
+import { PopOnChange } from '@ui/shared/components/PopOnChange';
+import { Touchable } from '@ui/shared/components/Touchable';
+import { Typography } from '@ui/shared/components/Typography';
+import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { useOpenPrediction } from '@ui/shared/hooks/useOpenPrediction';
+import { joinDetails, joinPhrases } from '@ui/shared/i18n/formatText';
+import { useLocale } from '@ui/shared/i18n/LocaleProvider';
+import { useAppNavigation } from '@ui/shared/routes';
+import { SPACING } from '@ui/shared/theme/metrics';
+
+import { usePredictionBadge, useStatusBadge } from './badges';
+import { Flag } from './Flag';
+import { TeamName } from './TeamName';
+
+// A time with AM or PM is set smaller, to leave room for the names.
+const MAX_LARGE_TIME_LENGTH = 5;
+
+type MatchRowProps = {
+  match: Match;
+  caption: string;
+  /** Replaces the badge with the match's status or the user's prediction. */
+  badge?: BadgeProps;
+};
+
+export const MatchRow = memo(function MatchRow({
+  match,
+  caption,
+  badge,
+}: MatchRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatResult, formatTime } = useLocale();
+  const { isNarrow } = useContentWidth();
+  const openPrediction = useOpenPrediction(match.id);
+  const canPredict = useServerTime(nowMs => isOpen(match, nowMs));
+  const statusBadge = useStatusBadge(match);
+  const predictionBadge = usePredictionBadge(match, canPredict);
+
+  const shownBadge =
+    badge ?? (isFinished(match) ? predictionBadge : (statusBadge ?? predictionBadge));
+  const score = formatMatchScore(match);
+  const time = formatTime(match.kickoffUtc);
+  const details = joinDetails(caption, formatDecider(t, match));
+  return (
+    <Touchable
+      role="button"
+      label={joinPhrases(formatResult(match), !score && time, details, shownBadge?.label)}
+      onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
+      style={[styles.row, isNarrow && styles.narrowRow]}
+    >
+      <Row gap={isNarrow ? 'xs' : 'sm'}>
+        <TeamName teamId={match.homeTeamId} variant="label" align="right" fill />
+        <Flag teamId={match.homeTeamId} size="sm" />
+        {/* The key keeps a recycled row from animating to another match's score. */}
+        <PopOnChange key={match.id} value={score ?? ''}>
+          <Typography
+            variant={score || time.length <= MAX_LARGE_TIME_LENGTH ? 'number' : 'numberSmall'}
+            align="center"
+            style={styles.score}
+          >
+            {score ?? time}
+          </Typography>
+        </PopOnChange>
+        <Flag teamId={match.awayTeamId} size="sm" />
+        <TeamName teamId={match.awayTeamId} variant="label" fill />
+      </Row>
+      <Row wrap justify="center" style={styles.details}>
+        <Typography variant="caption" color="muted" align="center">
+          {details}
+        </Typography>
+        {shownBadge && !canPredict && <Badge {...shownBadge} />}
+        {shownBadge && canPredict && (
+          // A shortcut for touch. A screen reader reaches the same screen through Match Detail.
+          <Pressable accessible={false} hitSlop={SPACING.md} onPress={openPrediction}>
+            <Badge {...shownBadge} />
+          </Pressable>
+        )}
+      </Row>
+    </Touchable>
+  );
+});
+
+/** "Pens 4–2" or "AET" for a match that was not decided in regular time. */
+function formatDecider(t: TFunction, match: Match): string | false {
+  if (match.homeShootoutScore !== null) {
+    return t('match.penaltiesShort', {
+      score: formatScore(match.homeShootoutScore, match.awayShootoutScore),
+    });
+  }
+  return isFinished(match) && match.hasExtraTime && t('match.extraTimeShort');
+}
+
+const styles = StyleSheet.create({
+  row: {
+    paddingHorizontal: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+    gap: SPACING.xs,
+  },
+  narrowRow: { paddingHorizontal: SPACING.xs },
+  score: { minWidth: 58 },
+  details: { minHeight: SPACING.xl },
+});

@@ -1,0 +1,48 @@
+import type { TextStyle } from 'react-native';
+
+export const FONT_FILES = {
+  'Inter-Medium': require('@assets/fonts/Inter-Medium.ttf'),
+  'Inter-SemiBold': require('@assets/fonts/Inter-SemiBold.ttf'),
+  'Inter-Bold': require('@assets/fonts/Inter-Bold.ttf'),
+  'BarlowCondensed-Bold': require('@assets/fonts/BarlowCondensed-Bold.ttf'),
+};
+
+type TextVariantSpec = { style: TextStyle; maxScale: number };
+
+function defineText(
+  fontFamily: keyof typeof FONT_FILES,
+  fontSize: number,
+  lineHeight: number,
+  maxScale: number,
+  extraStyle?: TextStyle,
+): TextVariantSpec {
+  return { style: { fontFamily, fontSize, lineHeight, ...extraStyle }, maxScale };
+}
+
+const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+const UPPERCASE: TextStyle = { letterSpacing: 0.7, textTransform: 'uppercase' };
+
+/** Reading text follows the system's text size up to 200%. Large and tabular text grows less. */
+export const TEXT_VARIANTS = {
+  giant: defineText('BarlowCondensed-Bold', 96, 104, 1, TABULAR),
+  display: defineText('BarlowCondensed-Bold', 48, 54, 1.1),
+  headline: defineText('BarlowCondensed-Bold', 38, 42, 1.2),
+  title: defineText('BarlowCondensed-Bold', 28, 32, 1.3),
+  number: defineText('BarlowCondensed-Bold', 24, 28, 1.3),
+  numberSmall: defineText('BarlowCondensed-Bold', 20, 24, 1.2),
+  button: defineText('Inter-Bold', 16, 22, 2),
+  body: defineText('Inter-Medium', 15, 21, 2),
+  strong: defineText('Inter-SemiBold', 15, 20, 2),
+  label: defineText('Inter-SemiBold', 14, 18, 2),
+  caption: defineText('Inter-Medium', 13, 18, 2),
+  captionStrong: defineText('Inter-SemiBold', 13, 18, 2),
+  overline: defineText('Inter-SemiBold', 12, 16, 2, UPPERCASE),
+  badge: defineText('Inter-Bold', 12, 16, 1.5),
+  cell: defineText('Inter-Medium', 13, 18, 1.2, TABULAR),
+  cellStrong: defineText('Inter-SemiBold', 13, 18, 1.2),
+};
+
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Without a line height, which misplaces the text of a TextInput on iOS. */
+export const INPUT_TEXT_STYLE: TextStyle = { fontFamily: 'Inter-Medium', fontSize: 16 };
