@@ -12,7 +12,7 @@ import typer
 from dev.databases import create_temporary_database, get_dev_database_url
 from dev.dev_database import ForeignDatabaseError, prepare_database, seed_database
 from dev.replay import build_feed
-from dev.replay_feed import advance_replay
+from dev.replay_feed import advance_replay, compute_initial_shift
 from dev.server import DEV_JWT_SECRET, run_dev_server
 from dev.stand_ins import FIXED_CODE, FixedCodeGenerator, InMemoryMailSender
 from fanfare.adapters.feed_file import FeedFile
@@ -79,9 +79,10 @@ def serve_temporary_database(port: int, feed_path: Path, sample_data: bool = Fal
 
 @commands.command("print-feed")
 def print_replay_feed(tournament_time: str) -> None:
-    """Print the replay's feed, shifted so that TOURNAMENT_TIME (ISO 8601) is now."""
-    now = SystemClock().now()
-    typer.echo(json.dumps(build_feed(now, now - datetime.fromisoformat(tournament_time))))
+    """Print the replay's feed at TOURNAMENT_TIME (ISO 8601), moved to the last half hour."""
+    start_time = datetime.fromisoformat(tournament_time)
+    kickoff_shift = compute_initial_shift(SystemClock().now(), start_time)
+    typer.echo(json.dumps(build_feed(start_time + kickoff_shift, kickoff_shift)))
 
 
 @commands.command("write-openapi")

@@ -33,8 +33,8 @@ class ReplayFeed:
         return FeedSnapshot(json.dumps(build_feed(now, kickoff_shift)).encode(), now)
 
 
-def compute_initial_shift(now: datetime) -> timedelta:
-    return (now - START_TIME) // SHIFT_UNIT * SHIFT_UNIT
+def compute_initial_shift(now: datetime, start_time: datetime = START_TIME) -> timedelta:
+    return (now - start_time) // SHIFT_UNIT * SHIFT_UNIT
 
 
 async def restart_replay(session: AsyncSession, now: datetime) -> None:

@@ -28,8 +28,8 @@ SIGN_UP_AGE = timedelta(days=14)
 # Later matches are left open, so that the sample logins have something to predict.
 PREDICTION_HORIZON = timedelta(hours=20)
 PARTICIPATION_RATE = 0.94
-GOAL_ERRORS = (-2, -1, -1, 0, 0, 0, 1, 1, 2)
-MAX_PREDICTED_GOALS = 4
+GOAL_ERRORS = (-2, -1, -1, 0, 0, 0, 1, 1)
+MAX_PREDICTED_GOALS = 3
 
 
 async def seed_sample_data(session: AsyncSession, now: datetime) -> None:
@@ -65,7 +65,13 @@ async def create_users(session: AsyncSession, first_created_at: datetime) -> lis
         for login in json.loads(LOGINS_PATH.read_bytes())
     ]
     for index, (suffix, first_name) in enumerate(product(NAME_SUFFIXES, FIRST_NAMES.split())):
-        users.append(User(email=f"player{index}@example.com", display_name=first_name + suffix))
+        users.append(
+            User(
+                email=f"player{index}@example.com",
+                display_name=first_name + suffix,
+                password_hash=None,
+            )
+        )
     for index, user in enumerate(users):
         user.created_at = first_created_at + timedelta(minutes=index)
     session.add_all(users)
@@ -96,7 +102,7 @@ async def create_predictions(session: AsyncSession, users: list[User], now: date
             "updated_at": user.created_at,
         }
         for match, user in product(matches, users)
-        if generator.random() < PARTICIPATION_RATE
+        if user.has_password or generator.random() < PARTICIPATION_RATE
     ]
     if rows:
         await session.execute(insert(Prediction), rows)
