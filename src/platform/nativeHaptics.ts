@@ -1,8 +1,8 @@
-import HapticFeedback from 'react-native-haptic-feedback';
+import { trigger } from 'react-native-haptic-feedback';
 
 import type { Haptics } from '@domain/services';
 
 export const nativeHaptics: Haptics = {
-  playSelection: () => HapticFeedback.trigger('impactLight'),
-  playSuccess: () => HapticFeedback.trigger('notificationSuccess'),
+  playSelection: () => trigger('impactLight'),
+  playSuccess: () => trigger('notificationSuccess'),
 };

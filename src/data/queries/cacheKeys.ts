@@ -1,3 +1,5 @@
+import type { QueryKey } from '@tanstack/react-query';
+
 type UserId = string | null;
 
 export const cacheKeys = {
@@ -8,25 +10,25 @@ export const cacheKeys = {
   notificationPermission: ['notificationPermission'],
 
   /** The prefix of all private data. */
-  user: (userId: UserId) => ['user', userId],
-  profile: (userId: UserId) => [...cacheKeys.user(userId), 'profile'],
+  user: (userId: UserId): QueryKey => ['user', userId],
+  profile: (userId: UserId): QueryKey => [...cacheKeys.user(userId), 'profile'],
   /** The prefix of everything that changes with a score or a membership. */
-  game: (userId: UserId) => [...cacheKeys.user(userId), 'game'],
-  predictions: (userId: UserId) => [...cacheKeys.game(userId), 'predictions'],
-  challenge: (userId: UserId) => [...cacheKeys.game(userId), 'challenge'],
-  globalLeaderboard: (userId: UserId) => [...cacheKeys.game(userId), 'globalLeaderboard'],
-  matchPredictions: (userId: UserId, matchId: string) => [
+  game: (userId: UserId): QueryKey => [...cacheKeys.user(userId), 'game'],
+  predictions: (userId: UserId): QueryKey => [...cacheKeys.game(userId), 'predictions'],
+  challenge: (userId: UserId): QueryKey => [...cacheKeys.game(userId), 'challenge'],
+  globalLeaderboard: (userId: UserId): QueryKey => [...cacheKeys.game(userId), 'globalLeaderboard'],
+  matchPredictions: (userId: UserId, matchId: string): QueryKey => [
     ...cacheKeys.game(userId),
     'match',
     matchId,
   ],
-  party: (userId: UserId, partyId: string) => [...cacheKeys.game(userId), 'party', partyId],
-  leaderboard: (userId: UserId, partyId: string) => [...cacheKeys.party(userId, partyId), 'rows'],
-  invitations: (userId: UserId, partyId: string) => [
+  party: (userId: UserId, partyId: string): QueryKey => [...cacheKeys.game(userId), 'party', partyId],
+  leaderboard: (userId: UserId, partyId: string): QueryKey => [...cacheKeys.party(userId, partyId), 'rows'],
+  invitations: (userId: UserId, partyId: string): QueryKey => [
     ...cacheKeys.party(userId, partyId),
     'invites',
   ],
-  memberPredictions: (userId: UserId, partyId: string, memberId: string) => [
+  memberPredictions: (userId: UserId, partyId: string, memberId: string): QueryKey => [
     ...cacheKeys.party(userId, partyId),
     'member',
     memberId,

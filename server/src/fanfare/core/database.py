@@ -30,7 +30,12 @@ def create_engine(database_url: str) -> AsyncEngine:
     # asyncpg parses the URL itself, because SQLAlchemy's parser rejects libpq's `sslmode`.
     return create_async_engine(
         "postgresql+asyncpg://",
-        connect_args={"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "dsn": database_url,
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            # Compiling a statement takes longer than running it.
+            "server_settings": {"jit": "off"},
+        },
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=CONNECT_TIMEOUT_SECONDS,

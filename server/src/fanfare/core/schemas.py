@@ -2,11 +2,12 @@
 
 import unicodedata
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, Any, Self
 
 from email_validator import validate_email
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
+from sqlalchemy import Result
 
 # Control characters, surrogates, and line and paragraph separators.
 FORBIDDEN_UNICODE_CATEGORIES = {"Cc", "Cs", "Zl", "Zp"}
@@ -20,7 +21,7 @@ class InputSchema(BaseModel):
 
 
 class OutputSchema(BaseModel):
-    """A document that the server sends. `model_validate` accepts ORM objects and result rows."""
+    """A document that the server sends. `model_validate` accepts ORM objects."""
 
     model_config = ConfigDict(
         alias_generator=to_camel,
@@ -30,6 +31,12 @@ class OutputSchema(BaseModel):
         serialize_by_alias=True,
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def validate_rows(cls, result: Result[*tuple[Any, ...]]) -> list[Self]:
+        """Validates dictionaries, which is about twice as fast as reading attributes of rows."""
+        keys = tuple(result.keys())
+        return [cls.model_validate(dict(zip(keys, row, strict=True))) for row in result.all()]
 
 
 def check_single_line(text: str) -> str:

@@ -60,11 +60,11 @@ class SentAlert(Base):
 
     __tablename__ = "sent_alerts"
 
-    device_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Device.id, ondelete="CASCADE"), primary_key=True
-    )
     event_id: Mapped[int] = mapped_column(
-        ForeignKey(AlertEvent.id, ondelete="CASCADE"), primary_key=True, index=True
+        ForeignKey(AlertEvent.id, ondelete="CASCADE"), primary_key=True
+    )
+    device_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Device.id, ondelete="CASCADE"), primary_key=True, index=True
     )
     attempt_count: Mapped[int]
     # NULL once the device has acknowledged the alert.

@@ -22,7 +22,7 @@ from fanfare.predictions.statements import (
 
 async def list_predictions(session: AsyncSession, user_id: UUID) -> list[Prediction]:
     rows = await session.execute(SELECT_PLAYER_PREDICTIONS, {"player_id": user_id})
-    return [Prediction.model_validate(row) for row in rows]
+    return Prediction.validate_rows(rows)
 
 
 async def save_prediction(
@@ -55,7 +55,7 @@ async def save_predictions(
             "edit_times": [get_edit_time(edit, now) for edit in latest_edits],
         },
     )
-    saved_predictions = [Prediction.model_validate(row) for row in rows]
+    saved_predictions = Prediction.validate_rows(rows)
     saved_ids = {prediction.match_id for prediction in saved_predictions}
     rejected_ids = [edit.match_id for edit in latest_edits if edit.match_id not in saved_ids]
     return PredictionBatchResult(

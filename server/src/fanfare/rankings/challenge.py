@@ -82,6 +82,6 @@ async def get_challenge(session: AsyncSession, user_id: UUID, now: datetime) -> 
     parties = await session.execute(SELECT_PARTIES, {"player_id": user_id})
     return Challenge(
         **summary.mappings().one(),
-        parties=[ChallengeParty.model_validate(party) for party in parties],
+        parties=ChallengeParty.validate_rows(parties),
         invitations=await list_received_invitations(session, user_id),
     )

@@ -78,7 +78,7 @@ async def list_party_rows(
     session: AsyncSession, party_id: UUID, user_id: UUID
 ) -> list[PartyLeaderboardRow]:
     result = await session.execute(SELECT_PARTY_ROWS, {"party_id": party_id})
-    rows = [PartyLeaderboardRow.model_validate(row) for row in result]
+    rows = PartyLeaderboardRow.validate_rows(result)
     if not any(row.user_id == user_id for row in rows):
         raise PartyNotFoundError(party_id)
     return rows
@@ -88,6 +88,6 @@ async def get_global_leaderboard(session: AsyncSession, user_id: UUID) -> Global
     rows = await session.execute(SELECT_GLOBAL_ROWS)
     own_rows = await session.execute(SELECT_OWN_ROW, {"player_id": user_id})
     return GlobalLeaderboard(
-        rows=[RankingRow.model_validate(row) for row in rows],
+        rows=RankingRow.validate_rows(rows),
         own_row=RankingRow.model_validate(own_rows.one()),
     )

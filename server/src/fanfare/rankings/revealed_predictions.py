@@ -13,6 +13,7 @@ from fanfare.models.prediction import Prediction
 from fanfare.models.user import User
 from fanfare.parties.access import get_joined_party, get_membership
 from fanfare.predictions.rules import LIVE_POINTS
+from fanfare.predictions.schemas import Prediction as PredictionSchema
 from fanfare.predictions.schemas import PredictionList
 from fanfare.predictions.statements import PLAYER_ID, SELECT_FINISHED_PREDICTIONS
 from fanfare.rankings.outcome_counts import get_outcome_counts
@@ -99,4 +100,4 @@ async def list_member_predictions(
     await get_joined_party(session, party_id, user_id)
     await get_membership(session, party_id, member_id)
     rows = await session.execute(SELECT_FINISHED_PREDICTIONS, {"player_id": member_id})
-    return PredictionList.model_validate({"predictions": rows.all()})
+    return PredictionList(predictions=PredictionSchema.validate_rows(rows))

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
 import { useAppNavigation } from '@ui/shared/routes';
 import { HEADER_HEIGHT, SPACING } from '@ui/shared/theme/metrics';
 
@@ -30,20 +31,29 @@ export function Screen({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  const { isCompact } = useContentWidth();
+  const titleCapacity = (isCompact ? 18 : 24) - (headerAction ? 7 : 0);
+  const isTitleLong = title !== undefined && title.length > titleCapacity;
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.screen, { paddingTop: insets.top }]}
     >
-      <Row gap="md" style={styles.header}>
+      <Row gap="md" justify="space-between" style={styles.header}>
         <IconButton
           icon="chevron-left"
           label={t('common.back')}
           onPress={() => navigation.goBack()}
         />
         {title !== undefined && (
-          <Typography role="heading" variant="title" numberOfLines={1} fill>
+          <Typography
+            role="heading"
+            variant={isTitleLong ? 'numberSmall' : 'title'}
+            numberOfLines={isTitleLong ? 2 : 1}
+            fill
+          >
             {title}
           </Typography>
         )}

@@ -1,11 +1,18 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-const NARROW_WIDTH = 360;
+const COMPACT_WIDTH = 380;
+const NARROW_WIDTH = 350;
 const VERY_NARROW_WIDTH = 290;
 
-/** Compares the screen's width, divided by the system's text scale, with two breakpoints. */
-export function useContentWidth(): { isNarrow: boolean; isVeryNarrow: boolean } {
+type Breakpoints = { isCompact: boolean; isNarrow: boolean; isVeryNarrow: boolean };
+
+/** Compares the screen's width, divided by the system's text scale, with the breakpoints. */
+export function useContentWidth(): Breakpoints {
   const scaledWidth = useSafeAreaFrame().width / useWindowDimensions().fontScale;
-  return { isNarrow: scaledWidth < NARROW_WIDTH, isVeryNarrow: scaledWidth < VERY_NARROW_WIDTH };
+  return {
+    isCompact: scaledWidth < COMPACT_WIDTH,
+    isNarrow: scaledWidth < NARROW_WIDTH,
+    isVeryNarrow: scaledWidth < VERY_NARROW_WIDTH,
+  };
 }

@@ -334,7 +334,7 @@ export const es: Translation = {
     preferences: 'Preferencias',
     language: 'Idioma',
     followDevice: 'El del dispositivo',
-    hornVolume: 'Volumen de la bocina',
+    hornVolume: 'Volumen bocina',
   },
   alerts: {
     title: 'Avisos',

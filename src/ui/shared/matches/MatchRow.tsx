@@ -40,7 +40,7 @@ export const MatchRow = memo(function MatchRow({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatResult, formatTime } = useLocale();
-  const { isNarrow } = useContentWidth();
+  const { isCompact } = useContentWidth();
   const openPrediction = useOpenPrediction(match.id);
   const canPredict = useServerTime(nowMs => isOpen(match, nowMs));
   const statusBadge = useStatusBadge(match);
@@ -56,9 +56,9 @@ export const MatchRow = memo(function MatchRow({
       role="button"
       label={joinPhrases(formatResult(match), !score && time, details, shownBadge?.label)}
       onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
-      style={[styles.row, isNarrow && styles.narrowRow]}
+      style={[styles.row, isCompact && styles.compactRow]}
     >
-      <Row gap={isNarrow ? 'xs' : 'sm'}>
+      <Row gap={isCompact ? 'xs' : 'sm'}>
         <TeamName teamId={match.homeTeamId} variant="label" align="right" fill />
         <Flag teamId={match.homeTeamId} size="sm" />
         {/* The key keeps a recycled row from animating to another match's score. */}
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
     gap: SPACING.xs,
   },
-  narrowRow: { paddingHorizontal: SPACING.xs },
+  compactRow: { paddingHorizontal: SPACING.xs },
   score: { minWidth: 58 },
   details: { minHeight: SPACING.xl },
 });

@@ -8,16 +8,21 @@ import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 // The longest word that fits beside a flag and a score on a narrow screen.
 const MAX_NARROW_WORD_LENGTH = 10;
 
-type TeamNameProps = TypographyProps & { teamId: string | null };
+type TeamNameProps = TypographyProps & { teamId: string | null; maxWordLength?: number };
 
 /** Wraps to two lines, and falls back to the team's code where a word would have to break. */
-export function TeamName({ teamId, variant, ...props }: TeamNameProps): ReactNode {
+export function TeamName({
+  teamId,
+  maxWordLength = MAX_NARROW_WORD_LENGTH,
+  variant,
+  ...props
+}: TeamNameProps): ReactNode {
   const { t } = useTranslation();
-  const { isNarrow, isVeryNarrow } = useContentWidth();
+  const { isCompact, isNarrow, isVeryNarrow } = useContentWidth();
   const name = useLocale().getTeamName(teamId);
-  const hasLongWord = name.split(/[ -]/).some(word => word.length > MAX_NARROW_WORD_LENGTH);
+  const hasLongWord = name.split(/[ -]/).some(word => word.length > maxWordLength);
   return (
-    <Typography variant={isNarrow ? 'captionStrong' : variant} numberOfLines={2} {...props}>
+    <Typography variant={isCompact ? 'captionStrong' : variant} numberOfLines={2} {...props}>
       {isVeryNarrow || (isNarrow && hasLongWord) ? (teamId ?? t('match.undecidedShort')) : name}
     </Typography>
   );

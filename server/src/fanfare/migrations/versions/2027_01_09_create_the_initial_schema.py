@@ -379,8 +379,8 @@ def upgrade() -> None:
     op.create_index(op.f("ix_outbox_next_attempt_at"), "outbox", ["next_attempt_at"], unique=False)
     op.create_table(
         "sent_alerts",
-        sa.Column("device_id", sa.Uuid(), nullable=False),
         sa.Column("event_id", sa.Integer(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -392,13 +392,13 @@ def upgrade() -> None:
             name=op.f("fk_sent_alerts_event_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("device_id", "event_id", name=op.f("pk_sent_alerts")),
+        sa.PrimaryKeyConstraint("event_id", "device_id", name=op.f("pk_sent_alerts")),
     )
-    op.create_index(op.f("ix_sent_alerts_event_id"), "sent_alerts", ["event_id"], unique=False)
+    op.create_index(op.f("ix_sent_alerts_device_id"), "sent_alerts", ["device_id"], unique=False)
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_sent_alerts_event_id"), table_name="sent_alerts")
+    op.drop_index(op.f("ix_sent_alerts_device_id"), table_name="sent_alerts")
     op.drop_table("sent_alerts")
     op.drop_index(op.f("ix_outbox_next_attempt_at"), table_name="outbox")
     op.drop_table("outbox")

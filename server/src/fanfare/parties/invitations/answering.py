@@ -47,7 +47,7 @@ async def list_received_invitations(
     session: AsyncSession, user_id: UUID
 ) -> list[ReceivedInvitation]:
     rows = await session.execute(SELECT_RECEIVED_INVITATIONS, {"user_id": user_id})
-    return [ReceivedInvitation.model_validate(row) for row in rows]
+    return ReceivedInvitation.validate_rows(rows)
 
 
 async def accept_invitation(

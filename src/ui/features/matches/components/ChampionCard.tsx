@@ -25,7 +25,7 @@ export function ChampionCard({ final }: { final: Match }): ReactNode {
     <>
       <TeamHero teamId={teamId} overline={tournamentName}>
         <Row>
-          <Icon name="trophy" size="lg" color="accent" />
+          <Icon name="trophy" size="lg" color="horn" />
           <Typography variant="title" color="accent">
             {t('now.champions')}
           </Typography>

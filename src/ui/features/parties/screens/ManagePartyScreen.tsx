@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOffline } from '@data/queries/connection';
 import { useDeleteParty, usePartyQuery } from '@data/queries/parties';
-import { PartyAvatar } from '@ui/shared/components/Avatar';
 import { ListCard } from '@ui/shared/components/Card';
 import { ConfirmedAction } from '@ui/shared/components/ConfirmedAction';
 import { Icon } from '@ui/shared/components/Icon';
@@ -31,7 +30,7 @@ export function ManagePartyScreen({ navigation, route }: ScreenProps<'ManagePart
           <ScrollBody>
             <ListCard>
               <ListItem
-                leading={<PartyAvatar partyId={partyId} />}
+                leading={<Icon name="pencil-outline" />}
                 title={party.name}
                 subtitle={t('party.rename')}
                 isDisabled={isOffline}

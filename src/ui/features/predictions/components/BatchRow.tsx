@@ -39,7 +39,7 @@ export const BatchRow = memo(function BatchRow({ match }: { match: Match }): Rea
       {SIDES.map(side => (
         <Row key={side}>
           <Flag teamId={match[`${side}TeamId`]} size="sm" />
-          <TeamName teamId={match[`${side}TeamId`]} variant="strong" fill />
+          <TeamName teamId={match[`${side}TeamId`]} maxWordLength={11} variant="strong" fill />
           <GoalStepper
             match={match}
             side={side}

@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Match } from '@data/api/generated/types.gen';
 import { usePredictedMatchIdsQuery } from '@data/queries/predictions';
@@ -12,14 +12,11 @@ import { ProgressBar } from '@ui/shared/components/ProgressBar';
 import { QueryView } from '@ui/shared/components/QueryView';
 import { Screen } from '@ui/shared/components/Screen';
 import { ListSkeleton } from '@ui/shared/components/Skeleton';
-import { StateView } from '@ui/shared/components/StateView';
 import { SwitchRow } from '@ui/shared/components/SwitchRow';
 import { Typography } from '@ui/shared/components/Typography';
-import { useLocale } from '@ui/shared/i18n/LocaleProvider';
-import { MatchDayList } from '@ui/shared/matches/MatchDayList';
 import { SPACING } from '@ui/shared/theme/metrics';
 
-import { BatchRow } from '../components/BatchRow';
+import { BatchList } from '../components/BatchList';
 
 export function PredictBatchScreen(): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +28,7 @@ export function PredictBatchScreen(): ReactNode {
       <QueryView query={matchesQuery} skeleton={skeleton}>
         {matches => (
           <QueryView query={predictedIdsQuery} skeleton={skeleton}>
-            {predictedIds => <BatchList matches={matches} predictedIds={predictedIds} />}
+            {predictedIds => <BatchEditor matches={matches} predictedIds={predictedIds} />}
           </QueryView>
         )}
       </QueryView>
@@ -39,29 +36,25 @@ export function PredictBatchScreen(): ReactNode {
   );
 }
 
-function BatchList({
-  matches,
-  predictedIds,
-}: {
-  matches: Match[];
-  predictedIds: string[];
-}): ReactNode {
+type BatchEditorProps = { matches: Match[]; predictedIds: string[] };
+
+function BatchEditor({ matches, predictedIds }: BatchEditorProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDay } = useLocale();
   const nowMs = useScheduleTime(matches);
   // A row that is saved now stays in the list until the screen is opened again.
   const [initiallyPredictedIds] = useState(predictedIds);
   const [showsPredicted, setShowsPredicted] = useState(false);
 
-  const openMatches = matches.filter(match => isOpen(match, nowMs));
-  const listedMatches = openMatches.filter(
-    match => showsPredicted || !initiallyPredictedIds.includes(match.id),
+  const listedMatches = useMemo(
+    () =>
+      matches.filter(
+        match =>
+          isOpen(match, nowMs) && (showsPredicted || !initiallyPredictedIds.includes(match.id)),
+      ),
+    [initiallyPredictedIds, matches, nowMs, showsPredicted],
   );
   const doneCount = listedMatches.filter(match => predictedIds.includes(match.id)).length;
-  const showPredictedAction = {
-    label: t('batch.showPredicted'),
-    onPress: () => setShowsPredicted(true),
-  };
+  const hasOpenMatches = matches.some(match => isOpen(match, nowMs));
 
   return (
     <>
@@ -85,22 +78,9 @@ function BatchList({
           <ProgressBar value={doneCount} max={listedMatches.length} />
         </Column>
       )}
-      <MatchDayList
+      <BatchList
         matches={listedMatches}
-        formatDayTitle={formatDay}
-        renderMatch={(match, { isLast }) => (
-          <View style={!isLast && styles.spaced}>
-            <BatchRow match={match} />
-          </View>
-        )}
-        emptyState={
-          <StateView
-            icon="check-all"
-            title={t('batch.emptyTitle')}
-            message={t('batch.emptyHint')}
-            action={openMatches.length > 0 ? showPredictedAction : undefined}
-          />
-        }
+        onShowPredicted={hasOpenMatches ? setShowsPredicted : undefined}
       />
     </>
   );
@@ -109,5 +89,4 @@ function BatchList({
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   toggle: { flex: 1 },
-  spaced: { paddingBottom: SPACING.md },
 });

@@ -59,13 +59,13 @@ function TeamLine({ match, side }: { match: Match; side: Side }): ReactNode {
           {getTeamName(teamId)}
         </Typography>
       </Row>
-      {shootoutScore !== null && (
-        <Typography variant="cell" color={color}>{`(${shootoutScore})`}</Typography>
-      )}
       {hasStarted(match) && (
         <Typography variant="numberSmall" color={color}>
           {match[`${side}Score`]}
         </Typography>
+      )}
+      {shootoutScore !== null && (
+        <Typography variant="cell" color={color}>{`(${shootoutScore})`}</Typography>
       )}
     </Row>
   );

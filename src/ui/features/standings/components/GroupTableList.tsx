@@ -89,7 +89,7 @@ function HeaderRow({
 function StandingRow({ row }: { row: GroupStanding }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isNarrow } = useContentWidth();
+  const { isCompact, isNarrow } = useContentWidth();
   const team = useLocale().getTeamName(row.teamId);
   const isFavourite = row.teamId === usePreference('favouriteTeamId');
   const values = { ...row, goalDifference: formatSigned(row.goalsFor - row.goalsAgainst) };
@@ -112,7 +112,7 @@ function StandingRow({ row }: { row: GroupStanding }): ReactNode {
         <Flag teamId={row.teamId} size="xs" />
         <Row fill gap="xs">
           <Typography variant="cellStrong" numberOfLines={2}>
-            {isNarrow ? row.teamId : team}
+            {isCompact ? row.teamId : team}
           </Typography>
           {isFavourite && !isNarrow && <Icon name="star" size="sm" color="primary" />}
         </Row>

@@ -1,0 +1,226 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  advanceTime,
+  pressButtons,
+  runAndSettle,
+  signInWithPassword,
+  signOut,
+} from '@dev/testing/actions';
+import {
+  buildMatch,
+  buildMatchList,
+  buildPrediction,
+  buildTimestamp,
+  buildTokens,
+} from '@dev/testing/builders';
+import { renderApp } from '@dev/testing/renderApp';
+import {
+  failToConnect,
+  hangUntilAborted,
+  respondAfterRefresh,
+  respondWithError,
+  respondWithMatches,
+} from '@dev/testing/stubApi';
+
+const SAVE = 'POST /predictions/batch';
+const SAVED_RESULT = { savedPredictions: [buildPrediction(1, 0)], rejected: [] };
+const CLOSED_RESULT = {
+  savedPredictions: [],
+  rejected: [{ matchId: 'JPN-ESP', code: 'predictions_closed' }],
+};
+const NOTICE = 'Your 1–0 for Japan – Spain wasn’t sent before kickoff.';
+
+/** Predicts Japan 1–0 Spain and waits for the autosave. */
+async function makeEdit({ isOffline = false, responses = {} } = {}) {
+  const phone = await renderApp({
+    isSignedIn: true,
+    link: 'predict',
+    responses: { [SAVE]: SAVED_RESULT, ...responses },
+  });
+  await phone.setConnected(!isOffline);
+  await pressButtons('Increase: Japan');
+  await advanceTime(1000);
+  return phone;
+}
+
+test('sends an edit that was queued when the app was killed', async () => {
+  const phone = await makeEdit({ isOffline: true });
+  phone.killApp();
+  await phone.setConnected(true);
+
+  await phone.launchApp();
+
+  expect(phone.api.getBodies(SAVE)).toMatchObject([
+    { predictions: [{ matchId: 'JPN-ESP', homeGoals: 1, awayGoals: 0 }] },
+  ]);
+});
+
+test('sends offline edits in the order they were made', async () => {
+  const phone = await makeEdit({
+    isOffline: true,
+    responses: { 'GET /matches': respondWithMatches(buildMatch('CRC-GER'), buildMatch()) },
+  });
+  await pressButtons('Increase: Germany');
+
+  await phone.setConnected(true);
+
+  expect(phone.api.getBodies(SAVE)).toMatchObject([
+    { predictions: [{ matchId: 'JPN-ESP' }, { matchId: 'CRC-GER' }] },
+  ]);
+});
+
+test('dates an edit by the server’s clock, when it was made', async () => {
+  const matchList = buildMatchList([buildMatch()], { serverTime: '2022-12-01T15:00:00Z' });
+  const phone = await makeEdit({ isOffline: true, responses: { 'GET /matches': matchList } });
+  await advanceTime(60_000);
+
+  await phone.setConnected(true);
+
+  expect(phone.api.getBodies(SAVE)[0].predictions[0].editedAt).toMatch(/^2022-12-01T15:00:00/);
+});
+
+describe.each([
+  ['a lost response', failToConnect],
+  ['a timeout', hangUntilAborted],
+  ['a server error', respondWithError(503, 'database_unavailable')],
+])('after %s', (_description, response) => {
+  test('the edit reads "Waiting to send"', async () => {
+    await makeEdit({ responses: { [SAVE]: response } });
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
+  });
+
+  test('a retry saves the edit', async () => {
+    const phone = await makeEdit({ responses: { [SAVE]: response } });
+    phone.api.responses[SAVE] = SAVED_RESULT;
+
+    await advanceTime(11_000);
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+  });
+});
+
+test('shows no notice when a lost response had stored the rejected edit', async () => {
+  const phone = await makeEdit({ responses: { [SAVE]: failToConnect } });
+  phone.api.responses[SAVE] = CLOSED_RESULT;
+  phone.api.responses['GET /predictions'] = { predictions: [buildPrediction(1, 0)] };
+
+  await advanceTime(1000);
+
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+  expect(screen.queryByText(NOTICE)).toBeNull();
+});
+
+test('keeps an edit made while the previous one is being sent', async () => {
+  let finishRequest;
+  await makeEdit({
+    responses: { [SAVE]: () => new Promise(resolve => (finishRequest = resolve)) },
+  });
+  await pressButtons('Increase: Japan');
+
+  await runAndSettle(() => finishRequest(SAVED_RESULT));
+
+  expect(screen.getByRole('adjustable', { name: 'Japan' })).toHaveAccessibilityValue({ text: '2' });
+});
+
+test('refreshes a token that expired while the edit was queued', async () => {
+  const responses = {
+    [SAVE]: respondAfterRefresh(SAVED_RESULT),
+    'POST /auth/refresh': buildTokens('robin', 2),
+  };
+  const phone = await makeEdit({ isOffline: true, responses });
+
+  await phone.setConnected(true);
+
+  expect(phone.api.getRequests(SAVE).map(request => request.authorization)).toEqual([
+    'Bearer robin-access-1',
+    'Bearer robin-access-2',
+  ]);
+});
+
+describe('when kickoff passes while offline', () => {
+  let phone;
+
+  beforeEach(async () => {
+    const match = buildMatch('JPN-ESP', { kickoffUtc: buildTimestamp(1) });
+    phone = await makeEdit({
+      isOffline: true,
+      responses: { [SAVE]: CLOSED_RESULT, 'GET /matches': respondWithMatches(match) },
+    });
+    await advanceTime(60_000);
+    await phone.setConnected(true);
+  });
+
+  test('a notice names the match', () => {
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  test('the edit is not sent again', async () => {
+    await phone.returnToForeground();
+
+    expect(phone.api.getRequests(SAVE)).toHaveLength(1);
+  });
+
+  test('the notice survives a restart', async () => {
+    phone.killApp();
+
+    await phone.launchApp();
+
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  test('the notice can be dismissed', async () => {
+    await pressButtons('Dismiss');
+
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+});
+
+describe('after a forced sign-out with a queued edit', () => {
+  let phone;
+
+  beforeEach(async () => {
+    const unauthorized = respondWithError(401, 'invalid_token');
+    phone = await makeEdit({
+      responses: { [SAVE]: unauthorized, 'POST /auth/refresh': unauthorized },
+    });
+    phone.api.responses[SAVE] = SAVED_RESULT;
+  });
+
+  test('the same user’s next sign-in sends it', async () => {
+    await signInWithPassword();
+
+    expect(phone.api.getRequests(SAVE)).toHaveLength(2);
+  });
+
+  test('a second account on the phone neither sends nor sees it', async () => {
+    phone.api.responses['POST /auth/password'] = buildTokens('ana');
+
+    await signInWithPassword();
+
+    expect(phone.api.getRequests(SAVE)).toHaveLength(1);
+    expect(screen.getByRole('adjustable', { name: 'Japan' })).toHaveAccessibilityValue({
+      text: '–',
+    });
+  });
+});
+
+test('signing out warns about an unsent edit', async () => {
+  await makeEdit({ isOffline: true });
+
+  await pressButtons('Back', 'Menu', 'Sign out');
+
+  expect(screen.getByText(/^1 prediction hasn’t been sent yet/)).toBeOnTheScreen();
+});
+
+test('signing out deletes the unsent edit', async () => {
+  const phone = await makeEdit({ isOffline: true });
+  await pressButtons('Back', 'Menu');
+
+  await signOut();
+
+  expect(await phone.storage.getItem('fanfare.predictionQueue')).not.toContain('JPN-ESP');
+});

@@ -1,0 +1,28 @@
+import { buildMatch } from '@dev/testing/builders';
+
+import { buildBracketRounds } from './bracket';
+
+function buildKnockoutMatch(providerId, stage, nextMatchProviderId = null) {
+  return buildMatch('JPN-ESP', { providerId, stage, nextMatchProviderId });
+}
+
+test('lists the rounds that exist, without groups and third place', () => {
+  const matches = ['group', 'final', 'third', 'r32'].map(stage => buildKnockoutMatch(stage, stage));
+
+  expect(buildBracketRounds(matches).map(round => round.stage)).toEqual(['r32', 'final']);
+});
+
+test('puts matches whose winners meet next to each other', () => {
+  const matches = [
+    buildKnockoutMatch('unlinked', 'qf'),
+    buildKnockoutMatch('a', 'qf', 'sf-2'),
+    buildKnockoutMatch('b', 'qf', 'sf-1'),
+    buildKnockoutMatch('c', 'qf', 'sf-1'),
+    buildKnockoutMatch('sf-1', 'sf'),
+    buildKnockoutMatch('sf-2', 'sf'),
+  ];
+
+  const [quarterFinals] = buildBracketRounds(matches);
+
+  expect(quarterFinals.matches.map(match => match.providerId)).toEqual(['b', 'c', 'a', 'unlinked']);
+});
