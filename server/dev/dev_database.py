@@ -77,6 +77,7 @@ async def clear_database(session_factory: SessionFactory) -> None:
 async def seed_database(session_factory: SessionFactory, score_feed: ScoreFeed) -> None:
     clock = SystemClock()
     async with session_factory.begin() as session:
+        await acquire_exclusive_lock(session, AdvisoryLock.SCORING)
         await import_feed(session, score_feed, clock)
         await seed_sample_data(session, clock.now())
     async with session_factory.begin() as session:

@@ -106,7 +106,8 @@ async def create_predictions(session: AsyncSession, users: list[User], now: date
     ]
     if rows:
         await session.execute(insert(Prediction), rows)
-    await session.execute(update(Match).values(needs_scoring=True))
+    # A running worker may have scored the matches before they had predictions.
+    await session.execute(update(Match).values(scored_home_score=None, scored_away_score=None))
 
 
 async def create_party(session: AsyncSession, name: str, members: list[User]) -> Party:

@@ -12,7 +12,6 @@ from websockets.asyncio.client import connect
 from fanfare.models.alert import AlertEvent
 from fanfare.models.match import Match
 from fanfare.models.outbox import QueuedMail
-from fanfare.models.prediction import Prediction
 from fanfare.models.ranking import ScoreTotal
 from tests.builders import create_prediction
 from tests.feed_builders import (
@@ -82,7 +81,7 @@ async def test_next_worker_completes_scoring_of_killed_worker(
     start_command, session, session_factory
 ):
     async with session_factory.begin() as blocking_session:
-        await blocking_session.execute(select(Prediction).with_for_update())
+        await blocking_session.execute(text("LOCK score_histogram"))
         worker = start_command("worker")
         await wait_until_blocked(session_factory)
         worker.kill()

@@ -75,7 +75,7 @@ async def test_lists_all_matches_for_any_other_cursor(client, session):
 
 async def test_reports_result_that_is_not_scored_yet(client, session):
     await create_tournament(session)
-    await create_started_match(session, "finished", (2, 1), needs_scoring=True)
+    await create_started_match(session, "finished", (2, 1))
 
     response = await client.get("/matches")
 

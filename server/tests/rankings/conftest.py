@@ -38,6 +38,8 @@ def publish_ranking(session):
 
     async def publish_ranking():
         await rebuild_global_ranking(session)
-        await create_started_match(session, "finished", (0, 0))
+        await create_started_match(
+            session, "finished", (0, 0), scored_home_score=0, scored_away_score=0
+        )
 
     return publish_ranking

@@ -1,10 +1,9 @@
 import asyncio
 
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import text, update
 
 from fanfare.models.match import Match
-from fanfare.models.prediction import Prediction
 from fanfare.rankings.scoring import score_pending_matches
 from tests.builders import create_prediction
 from tests.feed_builders import (
@@ -23,8 +22,8 @@ async def predict_score(import_matches, session, player):
     return lambda *score: create_prediction(session, player, match, score)
 
 
-async def get_points(session):
-    return await session.scalar(select(Prediction.points))
+async def get_points(client):
+    return (await client.get("/predictions")).json()["predictions"][0]["points"]
 
 
 async def get_totals(client):
@@ -34,9 +33,7 @@ async def get_totals(client):
 
 async def store_unscored_result(session, home_score, away_score):
     await session.execute(
-        update(Match).values(
-            status="finished", home_score=home_score, away_score=away_score, needs_scoring=True
-        )
+        update(Match).values(status="finished", home_score=home_score, away_score=away_score)
     )
     await session.commit()
 
@@ -69,7 +66,7 @@ async def test_adds_result_to_totals(
     ("predicted_score", "expected_points"), [((3, 3), 3), ((2, 2), 1), ((2, 1), 0), ((7, 5), 0)]
 )
 async def test_shootout_leaves_a_draw(
-    predict_score, import_matches, session, predicted_score, expected_points
+    predict_score, import_matches, player_client, predicted_score, expected_points
 ):
     await predict_score(*predicted_score)
 
@@ -77,7 +74,7 @@ async def test_shootout_leaves_a_draw(
         build_finished_record(3, 3, hasExtraTime=True, homeShootoutScore=4, awayShootoutScore=2)
     )
 
-    assert await get_points(session) == expected_points
+    assert await get_points(player_client) == expected_points
 
 
 @pytest.mark.parametrize(
@@ -85,12 +82,14 @@ async def test_shootout_leaves_a_draw(
     [build_scheduled_record(), build_live_record(0, 0), build_finished_record(None, None)],
     ids=["scheduled", "live", "finished without score"],
 )
-async def test_stores_no_points_without_final_score(predict_score, import_matches, session, record):
+async def test_awards_no_points_without_final_score(
+    predict_score, import_matches, player_client, record
+):
     await predict_score(0, 0)
 
     await import_matches(record)
 
-    assert await get_points(session) is None
+    assert await get_points(player_client) is None
 
 
 async def test_correction_replaces_points(predict_score, import_matches, player_client):
@@ -102,22 +101,22 @@ async def test_correction_replaces_points(predict_score, import_matches, player_
     assert await get_totals(player_client) == {"points": 1, "exactHits": 0, "resultHits": 1}
 
 
-async def test_leaving_finished_clears_points(predict_score, import_matches, session):
+async def test_leaving_finished_clears_points(predict_score, import_matches, player_client):
     await predict_score(2, 1)
     await import_matches(build_finished_record(2, 1))
 
     await import_matches(build_live_record(2, 1))
 
-    assert await get_points(session) is None
+    assert await get_points(player_client) is None
 
 
-async def test_cancelled_match_earns_zero(predict_score, import_matches, session):
+async def test_cancelled_match_earns_zero(predict_score, import_matches, player_client):
     await predict_score(2, 1)
     await import_matches(build_finished_record(2, 1))
 
     await import_matches(build_finished_record(2, 1, status="cancelled"))
 
-    assert await get_points(session) == 0
+    assert await get_points(player_client) == 0
 
 
 async def test_concurrent_workers_add_points_once(
@@ -137,7 +136,7 @@ async def test_scores_correction_imported_during_scoring(
     await predict_score(2, 1)
     await store_unscored_result(session, 2, 1)
     async with session_factory.begin() as blocking_session:
-        await blocking_session.execute(select(Prediction).with_for_update())
+        await blocking_session.execute(text("LOCK score_totals"))
         first_run = asyncio.create_task(run_scoring(session_factory))
         await wait_until_blocked(session_factory)
         await store_unscored_result(session, 3, 1)

@@ -1,7 +1,7 @@
 """Copies a valid match record into its stored match."""
 
 from fanfare.feed.schemas import FeedGoal, FeedMatch
-from fanfare.models.match import STARTED_STATUSES, Goal, Match, MatchStatus
+from fanfare.models.match import STARTED_STATUSES, Goal, Match
 
 SIDE_ATTRIBUTES = ("team_id", "score", "shootout_score")
 
@@ -32,8 +32,6 @@ def is_record_stored(record: FeedMatch, match: Match) -> bool:
 
 
 def apply_record(record: FeedMatch, match: Match) -> None:
-    if get_result(record) != get_result(match):
-        match.needs_scoring = True
     if record.status in STARTED_STATUSES:
         match.has_started = True
     match.assign_values(record.model_dump(exclude={"goals"}))
@@ -45,10 +43,3 @@ def apply_record(record: FeedMatch, match: Match) -> None:
         goal.assign_values(goal_record.model_dump() | {"sequence_number": index})
         goals.append(goal)
     match.goals = goals
-
-
-def get_result(match: Match | FeedMatch) -> tuple[MatchStatus, int | None, int | None] | None:
-    """Return the values that stored points depend on, or None while there are no points."""
-    if match.status not in (MatchStatus.FINISHED, MatchStatus.CANCELLED):
-        return None
-    return match.status, match.home_score, match.away_score

@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import ForeignKey, UniqueConstraint, case, or_
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from fanfare.models.base import Base, UuidPrimaryKey
 from fanfare.models.tournament import Team
@@ -44,9 +44,9 @@ class Match(Base):
     away_team_id: Mapped[str | None] = mapped_column(ForeignKey(Team.id))
     kickoff_utc: Mapped[datetime]
     venue: Mapped[str]
-    status: Mapped[MatchStatus]
-    home_score: Mapped[int | None]
-    away_score: Mapped[int | None]
+    status: Mapped[MatchStatus] = mapped_column()
+    home_score: Mapped[int | None] = mapped_column()
+    away_score: Mapped[int | None] = mapped_column()
     minute: Mapped[int | None]
     stoppage_minute: Mapped[int | None]
     has_extra_time: Mapped[bool] = mapped_column(default=False)
@@ -55,10 +55,17 @@ class Match(Base):
     next_match_provider_id: Mapped[str | None]
     # Stays true after a cancellation, because the match's predictions have been revealed.
     has_started: Mapped[bool] = mapped_column(default=False)
-    # Committed with a changed result and cleared with its points, so scoring survives a crash.
-    needs_scoring: Mapped[bool] = mapped_column(default=False)
+    # The result that the players' points and totals include. Only scoring writes it.
+    scored_home_score: Mapped[int | None] = mapped_column()
+    scored_away_score: Mapped[int | None] = mapped_column()
     updated_at: Mapped[datetime]
 
+    needs_scoring: Mapped[bool] = column_property(
+        or_(
+            case((status == MatchStatus.FINISHED, home_score)).is_distinct_from(scored_home_score),
+            case((status == MatchStatus.FINISHED, away_score)).is_distinct_from(scored_away_score),
+        )
+    )
     goals: Mapped[list["Goal"]] = relationship(
         lazy="raise", cascade="all, delete-orphan", order_by="Goal.sequence_number"
     )

@@ -10,9 +10,13 @@ from fanfare.models.user import User
 
 
 class Prediction(Base):
+    """Its points follow from the match's scored result, so scoring rewrites no prediction."""
+
     __tablename__ = "predictions"
-    # Free space in each page lets scoring update `points` without writing index entries.
-    __table_args__ = (Index(None, "match_id"), {"postgresql_with": {"fillfactor": 80}})
+    # With the goals in the index, scoring reads one range of it instead of every table page.
+    __table_args__ = (
+        Index(None, "match_id", "user_id", postgresql_include=["home_goals", "away_goals"]),
+    )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), primary_key=True)
     match_id: Mapped[UUID] = mapped_column(ForeignKey(Match.id), primary_key=True)
@@ -23,4 +27,3 @@ class Prediction(Base):
     updated_at: Mapped[datetime]
     home_goals: Mapped[int] = mapped_column(SmallInteger)
     away_goals: Mapped[int] = mapped_column(SmallInteger)
-    points: Mapped[int | None] = mapped_column(SmallInteger)

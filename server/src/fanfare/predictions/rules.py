@@ -54,3 +54,12 @@ def build_points(
 
 # The points at the current score during play, otherwise NULL.
 LIVE_POINTS = case((IS_MATCH_LIVE, build_points(Match.home_score, Match.away_score)))
+
+# The points at the scored result, zero for a cancelled match, otherwise NULL.
+FINAL_POINTS = case(
+    (
+        Match.scored_home_score.is_not(None),
+        build_points(Match.scored_home_score, Match.scored_away_score),
+    ),
+    (Match.status == MatchStatus.CANCELLED, 0),
+)

@@ -34,7 +34,7 @@ class Prediction(OutputSchema):
     match_id: UUID
     home_goals: int
     away_goals: int
-    points: int | None
+    points: int | None = None
     live_points: int | None = Field(
         default=None, description="The points at the current score. Null unless the match is live."
     )

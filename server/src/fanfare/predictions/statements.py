@@ -6,7 +6,7 @@ from sqlalchemy.sql import Executable
 
 from fanfare.models.match import Match, MatchStatus
 from fanfare.models.prediction import Prediction
-from fanfare.predictions.rules import IS_MATCH_OPEN, LIVE_POINTS, NOW
+from fanfare.predictions.rules import FINAL_POINTS, IS_MATCH_OPEN, LIVE_POINTS, NOW
 
 PREDICTION_COLUMNS = (
     Prediction.id,
@@ -14,7 +14,6 @@ PREDICTION_COLUMNS = (
     Prediction.match_id,
     Prediction.home_goals,
     Prediction.away_goals,
-    Prediction.points,
     Prediction.updated_at,
 )
 PLAYER_ID = bindparam("player_id", type_=Uuid)
@@ -65,7 +64,7 @@ def build_upsert() -> Executable:
 UPSERT_PREDICTIONS = build_upsert()
 
 SELECT_PLAYER_PREDICTIONS = (
-    select(*PREDICTION_COLUMNS, LIVE_POINTS.label("live_points"))
+    select(*PREDICTION_COLUMNS, FINAL_POINTS.label("points"), LIVE_POINTS.label("live_points"))
     .join_from(Prediction, Match)
     .where(Prediction.user_id == PLAYER_ID)
     .order_by(Match.kickoff_utc, Match.provider_id)

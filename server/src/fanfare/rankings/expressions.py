@@ -13,10 +13,10 @@ from sqlalchemy import (
 )
 from sqlalchemy.sql.selectable import LateralFromClause
 
-from fanfare.models.match import Match, MatchStatus
+from fanfare.models.match import Match
 from fanfare.models.ranking import ScoreHistogramBin, ScoreTotal
 
-HAS_RESULTS = exists().where(Match.status == MatchStatus.FINISHED)
+HAS_RESULTS = exists().where(Match.scored_home_score.is_not(None))
 
 
 def select_totals(user_id: SQLColumnExpression[UUID]) -> LateralFromClause:

@@ -9,7 +9,7 @@ from fanfare.models.prediction import Prediction
 from fanfare.models.ranking import GlobalLeader
 from fanfare.models.user import User
 from fanfare.parties.access import PartyNotFoundError
-from fanfare.predictions.rules import EXACT_HIT_POINTS, IS_MATCH_LIVE, LIVE_POINTS
+from fanfare.predictions.rules import EXACT_HIT_POINTS, IS_MATCH_LIVE, build_points
 from fanfare.predictions.statements import PLAYER_ID
 from fanfare.rankings.aggregates import GLOBAL_LEADER_COUNT
 from fanfare.rankings.expressions import (
@@ -31,13 +31,21 @@ SELECT_RANKED_PLAYERS = SELECT_PLAYERS.add_columns(
 
 
 def build_party_query() -> Executable:
+    # Materialized, so that the matches are scanned once and not once per member.
+    live_matches = (
+        select(Match.id, Match.home_score, Match.away_score)
+        .where(IS_MATCH_LIVE)
+        .cte()
+        .prefix_with("MATERIALIZED")
+    )
+    live_points = build_points(live_matches.c.home_score, live_matches.c.away_score)
     live = (
         select(
-            func.coalesce(func.sum(LIVE_POINTS), 0).label("points"),
-            func.count().filter(LIVE_POINTS == EXACT_HIT_POINTS).label("exact_hits"),
+            func.coalesce(func.sum(live_points), 0).label("points"),
+            func.count().filter(live_points == EXACT_HIT_POINTS).label("exact_hits"),
         )
-        .join_from(Match, Prediction)
-        .where(IS_MATCH_LIVE, Prediction.user_id == User.id)
+        .join_from(live_matches, Prediction, Prediction.match_id == live_matches.c.id)
+        .where(Prediction.user_id == User.id)
         .lateral()
     )
     live_rank = build_shared_rank(

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Executable, bindparam, func, select, true
+from sqlalchemy import JSON, Executable, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -12,14 +12,13 @@ from fanfare.models.party import Membership, Party
 from fanfare.models.prediction import Prediction
 from fanfare.models.user import User
 from fanfare.parties.access import get_joined_party, get_membership
-from fanfare.predictions.rules import LIVE_POINTS
+from fanfare.predictions.rules import FINAL_POINTS, LIVE_POINTS
 from fanfare.predictions.schemas import Prediction as PredictionSchema
 from fanfare.predictions.schemas import PredictionList
 from fanfare.predictions.statements import PLAYER_ID, SELECT_FINISHED_PREDICTIONS
 from fanfare.rankings.outcome_counts import get_outcome_counts
 from fanfare.rankings.schemas import (
     MatchPredictions,
-    MemberPrediction,
     OutcomeCounts,
     PartyPredictions,
 )
@@ -31,7 +30,7 @@ def build_party_predictions_query() -> Executable:
         select(
             Prediction.home_goals,
             Prediction.away_goals,
-            Prediction.points,
+            FINAL_POINTS.label("points"),
             LIVE_POINTS.label("live_points"),
         )
         .join_from(Prediction, Match)
@@ -41,24 +40,23 @@ def build_party_predictions_query() -> Executable:
         .lateral()
     )
     display_name = select(User.display_name).where(User.id == Membership.user_id)
-    return (
-        select(
-            Party.id.label("party_id"),
-            Party.name.label("party_name"),
-            Membership.user_id,
-            display_name.label("display_name"),
-            prediction,
-        )
-        .join_from(own_membership, Party)
-        .join(Membership, Membership.party_id == Party.id)
-        .outerjoin(prediction, true())
-        .where(own_membership.user_id == PLAYER_ID)
+    members = (
+        select(Membership.user_id, display_name.label("display_name"), prediction)
+        .outerjoin_from(Membership, prediction, true())
+        .where(Membership.party_id == Party.id)
         .order_by(
-            own_membership.joined_at,
-            Party.name,
             func.coalesce(prediction.c.live_points, prediction.c.points).desc().nulls_last(),
             Membership.joined_at,
         )
+        .correlate(Party)
+        .subquery()
+    )
+    member_list = select(func.json_agg(members.table_valued(), type_=JSON))
+    return (
+        select(Party.id, Party.name, member_list.label("members"))
+        .join_from(own_membership, Party)
+        .where(own_membership.user_id == PLAYER_ID)
+        .order_by(own_membership.joined_at, Party.name)
     )
 
 
@@ -75,23 +73,18 @@ async def get_match_predictions(
         message = f"Predictions are hidden while the match's status is '{status}'"
         raise ConflictError(ErrorCode.PREDICTIONS_HIDDEN, message)
     return MatchPredictions(
-        outcome_counts=OutcomeCounts.model_validate(await get_outcome_counts(session, match_id)),
         parties=await list_party_predictions(session, match_id, user_id),
+        outcome_counts=OutcomeCounts.model_validate(await get_outcome_counts(session, match_id)),
     )
 
 
 async def list_party_predictions(
     session: AsyncSession, match_id: UUID, user_id: UUID
 ) -> list[PartyPredictions]:
-    parameters = {"match_id": match_id, "player_id": user_id}
-    parties: dict[UUID, PartyPredictions] = {}
-    for row in await session.execute(SELECT_PARTY_PREDICTIONS, parameters):
-        if row.party_id not in parties:
-            parties[row.party_id] = PartyPredictions(
-                id=row.party_id, name=row.party_name, members=[]
-            )
-        parties[row.party_id].members.append(MemberPrediction.model_validate(row))
-    return list(parties.values())
+    result = await session.execute(
+        SELECT_PARTY_PREDICTIONS, {"match_id": match_id, "player_id": user_id}
+    )
+    return PartyPredictions.validate_rows(result)
 
 
 async def list_member_predictions(

@@ -1,8 +1,8 @@
-"""Turns imported results into stored points, totals and ranks."""
+"""Turns imported results into stored totals and ranks."""
 
 import logging
 
-from sqlalchemy import ColumnElement, Integer, func, literal, select, update
+from sqlalchemy import ColumnElement, Integer, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -24,36 +24,32 @@ async def score_pending_matches(session: AsyncSession) -> None:
         return
 
     for match in matches:
-        points = build_final_points(match)
-        await add_differences_to_totals(session, match, points)
-        await session.execute(
-            update(Prediction)
-            .where(Prediction.match_id == match.id, Prediction.points.is_distinct_from(points))
-            .values(points=points)
-            .execution_options(synchronize_session=False)
-        )
+        await add_differences_to_totals(session, match)
     await rebuild_global_ranking(session)
 
     # Waits for a running import, which locks match rows in another order.
     await acquire_shared_lock(session, AdvisoryLock.MATCHES)
+    # A result corrected in the meantime differs from this one, so it still needs scoring.
     for match in matches:
-        await mark_match_scored(session, match)
+        match.scored_home_score, match.scored_away_score = get_result(match)
     logger.info("Scored matches with providerId in %s", [match.provider_id for match in matches])
 
 
-def build_final_points(match: Match) -> ColumnElement[int]:
-    """Binds the score as it was read, so an import cannot change it between statements."""
-    if match.status == MatchStatus.FINISHED:
-        return build_points(literal(match.home_score), literal(match.away_score))
-    return literal(0 if match.status == MatchStatus.CANCELLED else None, Integer)
+def get_result(match: Match) -> tuple[int | None, int | None]:
+    if match.status != MatchStatus.FINISHED:
+        return None, None
+    return match.home_score, match.away_score
 
 
-async def add_differences_to_totals(
-    session: AsyncSession, match: Match, points: ColumnElement[int]
-) -> None:
-    """Add to each total the difference between `points` and the prediction's stored points."""
-    new_points = func.coalesce(points, 0)
-    old_points = func.coalesce(Prediction.points, 0)
+def build_result_points(home_score: int | None, away_score: int | None) -> ColumnElement[int]:
+    """Without a score, every prediction earns zero."""
+    return build_points(literal(home_score, Integer), literal(away_score, Integer))
+
+
+async def add_differences_to_totals(session: AsyncSession, match: Match) -> None:
+    """Add the difference between the points at the match's result and at its scored result."""
+    new_points = build_result_points(*get_result(match))
+    old_points = build_result_points(match.scored_home_score, match.scored_away_score)
 
     def build_hit_difference(hit_points: int) -> ColumnElement[int]:
         return (new_points == hit_points).cast(Integer) - (old_points == hit_points).cast(Integer)
@@ -76,18 +72,4 @@ async def add_differences_to_totals(
                 "result_hits": ScoreTotal.result_hits + upsert.excluded.result_hits,
             },
         )
-    )
-
-
-async def mark_match_scored(session: AsyncSession, match: Match) -> None:
-    """Keep the flag when an import corrected the result during scoring."""
-    await session.execute(
-        update(Match)
-        .where(
-            Match.id == match.id,
-            Match.status == match.status,
-            Match.home_score == match.home_score,
-            Match.away_score == match.away_score,
-        )
-        .values(needs_scoring=False)
     )

@@ -108,7 +108,8 @@ def upgrade() -> None:
         sa.Column("away_shootout_score", sa.Integer(), nullable=True),
         sa.Column("next_match_provider_id", sa.Text(), nullable=True),
         sa.Column("has_started", sa.Boolean(), nullable=False),
-        sa.Column("needs_scoring", sa.Boolean(), nullable=False),
+        sa.Column("scored_home_score", sa.Integer(), nullable=True),
+        sa.Column("scored_away_score", sa.Integer(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["away_team_id"], ["teams.id"], name=op.f("fk_matches_away_team_id")
@@ -242,15 +243,19 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("home_goals", sa.SmallInteger(), nullable=False),
         sa.Column("away_goals", sa.SmallInteger(), nullable=False),
-        sa.Column("points", sa.SmallInteger(), nullable=True),
         sa.ForeignKeyConstraint(["match_id"], ["matches.id"], name=op.f("fk_predictions_match_id")),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_predictions_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "match_id", name=op.f("pk_predictions")),
-        postgresql_with={"fillfactor": 80},
     )
-    op.create_index(op.f("ix_predictions_match_id"), "predictions", ["match_id"], unique=False)
+    op.create_index(
+        op.f("ix_predictions_match_id_user_id"),
+        "predictions",
+        ["match_id", "user_id"],
+        unique=False,
+        postgresql_include=["home_goals", "away_goals"],
+    )
     op.create_table(
         "score_totals",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -418,7 +423,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_ins_user_id"), table_name="sign_ins")
     op.drop_table("sign_ins")
     op.drop_table("score_totals")
-    op.drop_index(op.f("ix_predictions_match_id"), table_name="predictions")
+    op.drop_index(
+        op.f("ix_predictions_match_id_user_id"),
+        table_name="predictions",
+        postgresql_include=["home_goals", "away_goals"],
+    )
     op.drop_table("predictions")
     op.drop_index(op.f("ix_parties_owner_id"), table_name="parties")
     op.drop_table("parties")
