@@ -4,8 +4,9 @@ import { getButton, pressButtons } from './support/actions';
 import { buildFeed, buildGoal, buildLiveMatch } from './support/feeds';
 import { test } from './support/fixtures';
 
-const japanGoal = () => buildLiveMatch('JPN-ESP', 1, 0, [buildGoal('JPN', 51, 'Ao Tanaka')]);
-const germanyGoal = () => buildLiveMatch('CRC-GER', 0, 1, [buildGoal('GER', 10, 'Serge Gnabry')]);
+const buildJapanLead = () => buildLiveMatch('JPN-ESP', 1, 0, [buildGoal('JPN', 51, 'Ao Tanaka')]);
+const buildGermanyLead = () =>
+  buildLiveMatch('CRC-GER', 0, 1, [buildGoal('GER', 10, 'Serge Gnabry')]);
 
 let page;
 let receivedAlerts;
@@ -26,10 +27,10 @@ test.beforeEach(async ({ server, openApp }) => {
 });
 
 test('acceptance 9: only a goal in the favourite’s match sends an alert', async ({ server }) => {
-  await server.updateFeed(buildFeed(germanyGoal()));
+  await server.updateFeed(buildFeed(buildGermanyLead()));
   await getButton(page, /^Costa Rica 0–1 Germany/).waitFor();
 
-  await server.updateFeed(buildFeed(japanGoal()));
+  await server.updateFeed(buildFeed(buildJapanLead()));
 
   await expect(getButton(page, 'Goal! Japan 1–0 Spain, Ao Tanaka 51′')).toBeVisible();
   // The banner stays for longer than the server waits before it would repeat the alert.
@@ -38,7 +39,7 @@ test('acceptance 9: only a goal in the favourite’s match sends an alert', asyn
 });
 
 test('tapping an alert opens the match with its new score', async ({ server }) => {
-  await server.updateFeed(buildFeed(japanGoal()));
+  await server.updateFeed(buildFeed(buildJapanLead()));
 
   await pressButtons(page, /^Goal! Japan/);
 

@@ -174,3 +174,16 @@ test('acceptance 12: an offline start shows cached matches and disables Create p
   await openTab(page, 'Challenge');
   await expect(getButton(page, 'Create party')).toBeDisabled();
 });
+
+test('a banner does not push the bottom of a page off the screen', async ({ server, openApp }) => {
+  await server.start(buildMatchDay());
+  const tokens = await server.signIn('Robin');
+  await server.callApi('PATCH /me', tokens, { favouriteTeamId: 'JPN' });
+  const page = await openApp({ tokens });
+  await getButton(page, 'Play the horn').waitFor();
+
+  await page.context().setOffline(true);
+  await page.getByRole('alert').waitFor();
+
+  await expect(getButton(page, 'Play the horn')).toBeInViewport(FULLY_VISIBLE);
+});

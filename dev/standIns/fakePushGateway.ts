@@ -24,6 +24,9 @@ export function createFakePushGateway(): FakePushGateway {
       return () => void handlers.delete(handler);
     },
     async emitAlert(alert) {
+      if (!gateway.isRegistered) {
+        throw new Error(`Cannot emit alert key=${alert.key} to an unregistered device`);
+      }
       await Promise.all([...handlers].map(handler => handler(alert)));
     },
   };

@@ -47,7 +47,7 @@ export function getButtonLabels(pattern) {
     .map(button => button.props.accessibilityLabel);
 }
 
-/** From the Menu. */
+/** From any screen with a "Sign in" button. */
 export async function signInWithPassword() {
   await pressButtons(/^Sign in/, 'Use a password instead');
   await enterText('E-mail address', 'robin@example.com');

@@ -55,7 +55,10 @@ function storeTokensOnce(tokens) {
 type Fixtures = { server: TestServer; openApp(options?): Promise<Page> };
 
 export const test = base.extend<Fixtures, { apiPort: number }>({
-  apiPort: [async ({ playwright: _playwright }, provide) => provide(await findFreePort()), { scope: 'worker' }],
+  apiPort: [
+    async ({ playwright: _playwright }, provide) => provide(await findFreePort()),
+    { scope: 'worker' },
+  ],
 
   // The preview calls port 8000. Each browser maps that port to the server of its own tests.
   launchOptions: [

@@ -3,7 +3,7 @@
 import logging
 from datetime import datetime, timedelta
 
-from fanfare.core.services import MailDeliveryError, MailMessage
+from fanfare.core.services import MailDeliveryError, MailMessage, RecipientRefusedError
 
 logger = logging.getLogger(__name__)
 
@@ -33,9 +33,12 @@ class InMemoryMailSender:
     def __init__(self) -> None:
         self.messages: list[MailMessage] = []
         self.is_available = True
+        self.refused_recipients: set[str] = set()
 
     async def send_mail(self, message: MailMessage) -> None:
         if not self.is_available:
             raise MailDeliveryError("InMemoryMailSender.is_available is False")
+        if message.recipient in self.refused_recipients:
+            raise RecipientRefusedError("The recipient is in InMemoryMailSender.refused_recipients")
         self.messages.append(message)
         logger.info("Mail to %s: %s\n%s", message.recipient, message.subject, message.text_body)

@@ -8,14 +8,16 @@ from httpx import ASGITransport, AsyncClient
 
 from dev.databases import create_temporary_database, delete_all_rows
 from dev.stand_ins import FixedClock, FixedCodeGenerator, InMemoryMailSender
+from fanfare.adapters.feed_file import FeedFile
 from fanfare.api.server_options import UVICORN_OPTIONS
 from fanfare.app import create_app
 from fanfare.core.database import open_database
-from fanfare.core.services import ApiServices
+from fanfare.core.services import ApiServices, WorkerServices
 from fanfare.core.settings import ApiSettings
 from fanfare.core.tokens import Identity, encode_token
 from fanfare.feed.importer import import_feed
 from fanfare.rankings.scoring import score_pending_matches
+from fanfare.worker import Worker
 from tests.builders import NOW, create_sign_in, create_user
 from tests.feed_builders import StaticFeed, build_feed
 
@@ -133,3 +135,13 @@ def import_matches(session_factory, clock):
         return report.problems
 
     return import_matches
+
+
+@pytest.fixture
+def feed_path(tmp_path):
+    return tmp_path / "feed.json"
+
+
+@pytest.fixture
+def worker(session_factory, clock, mail_sender, feed_path):
+    return Worker(session_factory, WorkerServices(clock, mail_sender, FeedFile(feed_path)))

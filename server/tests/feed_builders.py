@@ -59,6 +59,10 @@ def build_goal(team, minute, **overrides):
     return {"providerId": f"{team}-{minute}", "team": team, "minute": minute} | overrides
 
 
+GOAL = build_goal("JPN", 68, scorer="Ao Tanaka")
+GOAL_RECORD = build_live_record(1, 0, goals=[GOAL])
+
+
 async def load_match(session, provider_id="43"):
     return await session.scalar(
         select(Match)

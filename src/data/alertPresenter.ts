@@ -11,7 +11,7 @@ const MAX_SCHEDULED_COUNT = 50;
 // Scheduling throws when the timestamp passes before the native call is made.
 const MIN_SCHEDULE_LEAD_MS = 5 * SECOND_MS;
 
-export type AlertFormatter = (alert: Alert) => MatchNotification;
+type AlertFormatter = (alert: Alert) => MatchNotification;
 
 /** Shows each alert once, whether it arrives over the socket, from the schedule or both. */
 export type AlertPresenter = {

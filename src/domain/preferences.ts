@@ -20,6 +20,19 @@ export function selectPreferences(profile: Preferences): Preferences {
   return { favouriteTeamId, language, alertScope, alertKickoff, alertGoal, alertFullTime };
 }
 
+export function enablesAlerts(previous: Preferences, next: Preferences): boolean {
+  const names = [
+    'favouriteTeamId',
+    'alertScope',
+    'alertKickoff',
+    'alertGoal',
+    'alertFullTime',
+  ] as const;
+  return (
+    next.alertScope !== 'off' && names.some(name => next[name] && next[name] !== previous[name])
+  );
+}
+
 export function resolveLanguage(setting: LanguageSetting, deviceLanguageCodes: string[]): Language {
   return [setting, ...deviceLanguageCodes].find(isLanguage) ?? 'en';
 }

@@ -20,7 +20,7 @@ export type NetworkMonitor = {
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 };
 
-export type DeviceLocale = {
+type DeviceLocale = {
   /** ISO 639 codes, most preferred first. */
   languageCodes: string[];
   timeZone: string;

@@ -46,7 +46,7 @@ def create_app(settings: ApiSettings, services: ApiServices) -> FastAPI:
             app.state.settings = settings
             app.state.services = services
             app.state.session_factory = session_factory
-            app.state.match_cache = MatchCache(session_factory)
+            app.state.match_cache = MatchCache(session_factory, services.clock)
             app.state.alert_dispatcher = AlertDispatcher(
                 session_factory, services.clock, app.state.match_cache
             )

@@ -18,7 +18,7 @@ from fanfare.adapters.system_clock import SystemClock
 from fanfare.api.server_options import UVICORN_OPTIONS
 from fanfare.app import create_app
 from fanfare.core.database import DATABASE_ERRORS, open_database
-from fanfare.core.files import read_limited_file
+from fanfare.core.files import read_file_snapshot
 from fanfare.core.logs import configure_logging
 from fanfare.core.services import ApiServices, FeedError, ScoreFeed, WorkerServices
 from fanfare.core.settings import (
@@ -143,5 +143,5 @@ def convert_openfootball(
     ] = None,
 ) -> None:
     """Print the feed for an openfootball World Cup or Euro file."""
-    feed = convert_tournament(read_limited_file(file), tie_break, time_zone)
+    feed = convert_tournament(read_file_snapshot(file).content, tie_break, time_zone)
     typer.echo(json.dumps(feed, ensure_ascii=False, indent=2).encode())

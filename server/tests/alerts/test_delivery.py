@@ -4,9 +4,7 @@ from datetime import timedelta
 import pytest
 
 from fanfare.alerts.stream import stream_alerts
-from tests.feed_builders import build_goal, build_live_record
-
-GOAL_RECORD = build_live_record(1, 0, goals=[build_goal("JPN", 68)])
+from tests.feed_builders import GOAL_RECORD, build_goal, build_live_record
 
 
 class BlockedSocket:

@@ -6,6 +6,8 @@ from sqlalchemy import select
 from fanfare.alerts.events import delete_expired_events
 from fanfare.models.alert import SentAlert
 from tests.feed_builders import (
+    GOAL,
+    GOAL_RECORD,
     OTHER_FIXTURE,
     build_finished_record,
     build_goal,
@@ -14,8 +16,6 @@ from tests.feed_builders import (
 )
 from tests.responses import select_fields
 
-GOAL = build_goal("JPN", 68, scorer="Ao Tanaka")
-GOAL_RECORD = build_live_record(1, 0, goals=[GOAL])
 IMMINENT_RECORD = build_scheduled_record(kickoffUtc="2022-12-01T12:15:00Z")
 
 
@@ -211,3 +211,12 @@ async def test_deletes_rows_a_day_after_expiry(
     await delete_expired_events(session, clock.now() + timedelta(hours=age_hours))
 
     assert len((await session.scalars(select(SentAlert))).all()) == expected_row_count
+
+
+async def test_abandoning_match_disallows_no_goal(device, import_matches):
+    await import_matches(GOAL_RECORD)
+    await device.receive_alerts()
+
+    await import_matches(build_scheduled_record(status="cancelled"))
+
+    assert await device.receive_types() == []

@@ -11,11 +11,13 @@ from sqlalchemy import select
 from websockets.asyncio.client import connect
 
 from fanfare.models.alert import SentAlert
-from tests.feed_builders import build_finished_record, build_goal, build_live_record
+from tests.feed_builders import (
+    GOAL,
+    GOAL_RECORD,
+    build_finished_record,
+    build_live_record,
+)
 from tests.waiting import receive_json, wait_until
-
-GOALS = [build_goal("JPN", 68)]
-GOAL_RECORD = build_live_record(1, 0, goals=GOALS)
 
 
 @pytest.fixture
@@ -61,7 +63,7 @@ async def test_reconnect_skips_acknowledged_alert(connect_device, import_matches
         await stream.send(json.dumps({"acknowledgedKey": (await receive_json(stream))["key"]}))
     await wait_until(lambda: session.scalar(select(SentAlert.next_attempt_at.is_(None))))
     clock.advance_time(timedelta(minutes=1))
-    await import_matches(build_finished_record(1, 0, goals=GOALS))
+    await import_matches(build_finished_record(1, 0, goals=[GOAL]))
 
     async with connect_device() as stream:
         alert = await receive_json(stream)

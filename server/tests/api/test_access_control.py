@@ -103,12 +103,19 @@ def find_leaks(role, response_text):
 
 
 @pytest.mark.parametrize(("role", "request_line", "body", "expected_status"), CASES)
-async def test_role_gets_only_what_it_may_see(
+async def test_answers_each_role_with_its_status(
     call_endpoint, role, request_line, body, expected_status
 ):
     response = await call_endpoint(role, request_line, body)
 
     assert response.status_code == expected_status
+
+
+@pytest.mark.parametrize("role", ROLES)
+@pytest.mark.parametrize(("request_line", "body"), [call[:2] for call in CALLS])
+async def test_reveals_no_address_or_hidden_prediction(call_endpoint, role, request_line, body):
+    response = await call_endpoint(role, request_line, body)
+
     assert find_leaks(role, response.text) == set()
 
 

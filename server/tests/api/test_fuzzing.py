@@ -10,7 +10,7 @@ import pytest
 
 from tests.builders import create_invitation, create_match, create_party, create_tournament
 
-HOSTILE_VALUES = [
+INVALID_VALUES = [
     "ab\x00cdefgh",
     "ab\ud800cdefgh",
     "a\x00@example.com",
@@ -31,6 +31,7 @@ BODIES = {
     "PUT /me/password": {"password": "correct horse"},
     "PATCH /me": {"displayName": "Robin", "favouriteTeamId": "JPN", "alertGoal": True},
     "PUT /predictions/{matchId}": {"homeGoals": 1, "awayGoals": 0, "editedAt": None},
+    "POST /predictions/batch": {"predictions": []},
     "POST /parties": {"name": "Family"},
     "POST /parties/join": {"joinCode": "ABCDE23456"},
     "POST /parties/{partyId}/invites": {"emails": ["ana@example.com"]},
@@ -51,10 +52,11 @@ async def path_parameters(session, player):
 
 
 @pytest.mark.parametrize("request_line", BODIES)
-async def test_hostile_value_gets_no_server_error(player_client, path_parameters, request_line):
+async def test_invalid_value_gets_no_server_error(player_client, path_parameters, request_line):
+    await player_client.post("/auth/code/request", json={"email": "ana@example.com"})
     method, path = request_line.format(**path_parameters).split()
     headers = {"Content-Type": "application/json", "X-Install-Id": str(uuid4())}
-    values = [*HOSTILE_VALUES, *([f"{uuid4().hex}@example.com", value] for value in HOSTILE_VALUES)]
+    values = [*INVALID_VALUES, *([f"{uuid4().hex}@example.com", value] for value in INVALID_VALUES)]
     bodies = [
         BODIES[request_line] | {key: value} for key in BODIES[request_line] for value in values
     ]

@@ -178,3 +178,11 @@ def test_random_codes_have_six_digits():
     codes = [RandomCodeGenerator().generate_code() for _ in range(200)]
 
     assert all(re.fullmatch(r"\d{6}", code) for code in codes)
+
+
+async def test_reports_address_that_mail_server_refuses(client, mail_sender):
+    mail_sender.refused_recipients.add(EMAIL)
+
+    response = await request_code(client)
+
+    assert get_error(response) == (422, "invalid_email")

@@ -98,3 +98,12 @@ async def test_composed_and_decomposed_accents_are_one_password():
     password_hash = await hash_password("contrase\u00f1a")
 
     assert await verify_password("contrasen\u0303a", password_hash)
+
+
+async def test_wrong_password_limit_ends_after_15_minutes(client, clock):
+    await asyncio.gather(*(sign_in(client, "wrong password") for _ in range(10)))
+    clock.advance_time(timedelta(minutes=15))
+
+    response = await sign_in(client, "wrong password")
+
+    assert get_error(response) == (401, "wrong_credentials")

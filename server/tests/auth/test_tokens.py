@@ -53,10 +53,11 @@ async def test_sign_in_expires_after_90_days(client, clock, tokens):
     assert response.status_code == 401
 
 
-async def test_refresh_extends_sign_in(client, clock, tokens):
+async def test_refresh_extends_sign_in(client, clock, tokens, worker):
     clock.advance_time(timedelta(days=89))
     refreshed_tokens = (await refresh_tokens(client, tokens["refreshToken"])).json()
     clock.advance_time(timedelta(days=89))
+    await worker.delete_expired_rows()
 
     response = await refresh_tokens(client, refreshed_tokens["refreshToken"])
 

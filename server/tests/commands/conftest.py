@@ -11,11 +11,6 @@ from tests.waiting import wait_until
 
 
 @pytest.fixture
-def feed_path(tmp_path):
-    return tmp_path / "feed.json"
-
-
-@pytest.fixture
 def log_path(tmp_path):
     return tmp_path / "commands.log"
 

@@ -9,14 +9,15 @@ import pytest
 from sqlalchemy import select, text
 from websockets.asyncio.client import connect
 
+from fanfare.core.locks import AdvisoryLock, acquire_exclusive_lock
 from fanfare.models.alert import AlertEvent
 from fanfare.models.match import Match
 from fanfare.models.outbox import QueuedMail
 from fanfare.models.ranking import ScoreTotal
-from tests.builders import create_prediction
+from tests.builders import create_match, create_prediction
 from tests.feed_builders import (
+    GOAL_RECORD,
     build_finished_record,
-    build_goal,
     build_live_record,
     build_scheduled_record,
     load_match,
@@ -26,7 +27,6 @@ from tests.waiting import receive_json, wait_until, wait_until_blocked
 
 EMAIL = "ana@example.com"
 DEVICE_CREDENTIALS = {"installId": str(uuid4()), "token": str(uuid4())}
-GOAL_RECORD = build_live_record(1, 0, goals=[build_goal("JPN", 68)])
 TERMINATE_COMMAND_CONNECTIONS = text(
     "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
     " WHERE datname = current_database() AND application_name = 'command'"
@@ -81,6 +81,7 @@ async def test_next_worker_completes_scoring_of_killed_worker(
     start_command, session, session_factory
 ):
     async with session_factory.begin() as blocking_session:
+        await blocking_session.execute(text("SET LOCAL idle_in_transaction_session_timeout = 0"))
         await blocking_session.execute(text("LOCK score_histogram"))
         worker = start_command("worker")
         await wait_until_blocked(session_factory)
@@ -179,3 +180,19 @@ async def test_logs_hold_no_secret_or_address(
     private_values = [*sign_in_secrets, *DEVICE_CREDENTIALS.values(), password, "@example.com"]
     assert "Could not send a sign-in code" in log_text
     assert [value for value in private_values if value in log_text] == []
+
+
+async def test_suspended_import_blocks_predictions_only_until_its_timeout(
+    player_client, session, session_factory
+):
+    match = await create_match(session)
+    suspended_session = session_factory()
+    await acquire_exclusive_lock(suspended_session, AdvisoryLock.MATCHES)
+
+    async with asyncio.timeout(60):
+        response = await player_client.put(
+            f"/predictions/{match.id}", json={"homeGoals": 2, "awayGoals": 1}
+        )
+
+    await suspended_session.invalidate()
+    assert response.status_code == 200

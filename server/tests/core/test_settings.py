@@ -15,6 +15,7 @@ def valid_environment(monkeypatch):
     ("settings_class", "variable", "value"),
     [
         (ApiSettings, "DATABASE_URL", "mysql://localhost/fanfare"),
+        (ApiSettings, "DATABASE_URL", "postgresql://user:abc/def@localhost/fanfare"),
         (ApiSettings, "JWT_SECRET", ""),
         (ApiSettings, "JWT_SECRET", "s" * 31),
         (SmtpSettings, "SMTP_PORT", "70000"),

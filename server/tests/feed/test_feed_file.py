@@ -5,10 +5,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
-from fanfare.adapters.feed_file import FeedFile
-from fanfare.core.services import WorkerServices
 from fanfare.models.tournament import Tournament
-from fanfare.worker import Worker
 from tests.builders import NOW
 from tests.feed_builders import build_feed, build_live_record, load_match
 
@@ -17,16 +14,9 @@ VALID_FEED = json.dumps(
 )
 
 
-@pytest.fixture
-def feed_path(tmp_path):
-    path = tmp_path / "feed.json"
-    path.write_text(VALID_FEED)
-    return path
-
-
-@pytest.fixture
-def worker(session_factory, clock, mail_sender, feed_path):
-    return Worker(session_factory, WorkerServices(clock, mail_sender, FeedFile(feed_path)))
+@pytest.fixture(autouse=True)
+def valid_feed_file(feed_path):
+    feed_path.write_text(VALID_FEED)
 
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16"])

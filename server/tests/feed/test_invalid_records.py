@@ -28,6 +28,7 @@ from tests.feed_builders import (
         ({"venue": "Al\x00Bayt"}, "venue='Al\\x00Bayt': "),
         ({"kickoffUtc": "2022-12-01T11:00:00"}, "kickoffUtc='2022-12-01T11:00:00': "),
         ({"kickoffUtc": "2022-12-01T12:01:00Z"}, "status is 'finished' but kickoffUtc=2022-12-01"),
+        ({"kickoffUtc": 20221130}, "kickoffUtc="),
         ({"homeShootoutScore": 4}, "only one of homeShootoutScore and awayShootoutScore"),
         ({"homeShootoutScore": 4, "awayShootoutScore": 4}, "homeShootoutScore and awayShootout"),
         ({"homeShootoutScore": 4, "awayShootoutScore": 2, "homeScore": 5}, "homeShootoutScore=4"),
@@ -63,7 +64,9 @@ async def test_imports_records_beside_invalid_record(import_matches, session):
 
 
 async def test_imports_neither_record_with_duplicate_id(import_matches):
-    problems = await import_matches(build_live_record(1, 0), build_live_record(2, 0))
+    problems = await import_matches(
+        build_live_record(1, 0), build_live_record(2, 0, providerId="43 ")
+    )
 
     assert problems == ["match providerId='43': providerId is not unique"] * 2
 
@@ -117,3 +120,11 @@ async def test_rejects_reinstating_match_that_was_replaced(import_matches):
     [problem] = await import_matches(build_scheduled_record())
 
     assert "stage and teams equal those of providerId='43b'" in problem
+
+
+async def test_rejects_changing_match_into_another_fixture(import_matches):
+    await import_matches(build_scheduled_record(), build_scheduled_record(**OTHER_FIXTURE))
+
+    [problem] = await import_matches(build_scheduled_record(providerId="44"))
+
+    assert "stage and teams equal those of providerId='43'" in problem

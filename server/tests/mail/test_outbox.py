@@ -4,15 +4,9 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
-from fanfare.core.services import RecipientRefusedError
 from fanfare.mail.outbox import send_due_mail
 from fanfare.models.outbox import QueuedMail
 from tests.builders import create_party
-
-
-class RefusingMailSender:
-    async def send_mail(self, message):
-        raise RecipientRefusedError("550")
 
 
 @pytest.fixture
@@ -99,10 +93,11 @@ async def test_doubles_retry_delay_up_to_15_minutes(
     assert [delay.seconds for delay in delays] == [15, 30, 60, 120, 240, 480, 900, 900]
 
 
-async def test_drops_mail_to_refused_recipient(invite_addresses, session_factory, clock, session):
+async def test_drops_mail_to_refused_recipient(invite_addresses, run_outbox, mail_sender, session):
     await invite_addresses("ana@example.com")
+    mail_sender.refused_recipients.add("ana@example.com")
 
-    await send_due_mail(session_factory, RefusingMailSender(), clock)
+    await run_outbox()
 
     assert await session.scalar(select(QueuedMail)) is None
 

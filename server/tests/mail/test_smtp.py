@@ -139,3 +139,21 @@ async def test_reports_refused_recipient_without_address(inbox, send_invitation)
         RecipientRefusedError, match=r"^SMTP server refused the recipient with 550$"
     ):
         await send_invitation()
+
+
+@pytest.mark.parametrize(
+    "reply",
+    [
+        "450 Greylisted",
+        "530 Authentication required",
+        "550 5.7.1 Denied",
+        "550 Relay not permitted",
+    ],
+)
+async def test_refusal_that_is_not_about_the_mailbox_can_be_retried(inbox, send_invitation, reply):
+    inbox.recipient_reply = reply
+
+    with pytest.raises(MailDeliveryError) as error:
+        await send_invitation()
+
+    assert error.type is MailDeliveryError

@@ -20,11 +20,15 @@ async def party(session, player):
 
 @pytest.fixture
 def add_opponent(session, party):
-    """A function that adds a member who signed up and joined `minutes_later` than the owner."""
+    """A function that adds a member who signed up `minutes_later` than the owner.
+
+    Members join the party in the opposite order, a day later.
+    """
 
     async def add_opponent(name, *, minutes_later=1, **hits):
-        joined_at = NOW + timedelta(minutes=minutes_later)
-        user = await create_user(session, display_name=name, created_at=joined_at)
+        delay = timedelta(minutes=minutes_later)
+        joined_at = NOW + timedelta(days=1) - delay
+        user = await create_user(session, display_name=name, created_at=NOW + delay)
         await create_membership(session, party, user, joined_at=joined_at)
         await create_totals(session, user, **hits)
         return user

@@ -55,7 +55,7 @@ async def test_concurrent_first_requests_succeed(player_client, live_match):
     assert count_statuses(await asyncio.gather(*requests)) == {200: 10}
 
 
-async def test_deleted_account_leaves_outcome_counts(
+async def test_deleted_account_is_subtracted_from_outcome_counts(
     player_client, session, create_client, live_match
 ):
     other_player = await create_user(session)

@@ -8,6 +8,7 @@ import {
   signOut,
 } from '@dev/testing/actions';
 import {
+  buildLiveMatch,
   buildMatch,
   buildMatchList,
   buildPrediction,
@@ -190,6 +191,14 @@ describe('after a forced sign-out with a queued edit', () => {
     phone.api.responses[SAVE] = SAVED_RESULT;
   });
 
+  test('the pager asks to sign in', async () => {
+    await pressButtons('Back');
+
+    expect(
+      screen.getByText('You were signed out. Sign in to send 1 prediction.'),
+    ).toBeOnTheScreen();
+  });
+
   test('the same user’s next sign-in sends it', async () => {
     await signInWithPassword();
 
@@ -223,4 +232,30 @@ test('signing out deletes the unsent edit', async () => {
   await signOut();
 
   expect(await phone.storage.getItem('fanfare.predictionQueue')).not.toContain('JPN-ESP');
+});
+
+test('a successful poll ends the backoff', async () => {
+  const responses = {
+    [SAVE]: failToConnect,
+    'GET /matches': respondWithMatches(buildLiveMatch('CRC-GER'), buildMatch()),
+  };
+  const phone = await makeEdit({ responses });
+  await advanceTime(120_000);
+  await phone.returnToForeground();
+  phone.api.responses[SAVE] = SAVED_RESULT;
+
+  await advanceTime(10_000);
+
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+test('the notice for a cancelled match names that reason', async () => {
+  const phone = await makeEdit({ isOffline: true, responses: { [SAVE]: CLOSED_RESULT } });
+  phone.api.responses['GET /matches'] = respondWithMatches(
+    buildMatch('JPN-ESP', { status: 'cancelled' }),
+  );
+
+  await phone.setConnected(true);
+
+  expect(screen.getByText(/wasn’t saved: the match is off/)).toBeOnTheScreen();
 });

@@ -23,6 +23,8 @@ export type PredictionQueue = {
   failureStore: StoreApi<{ failureCount: number }>;
   /** Resolves once the edit is persisted. It is sent `delayMs` after its match's last change. */
   enqueueEdit(matchId: string, score: PredictedScore, delayMs: number): Promise<void>;
+  /** Skips the autosave delays and the backoff. */
+  sendAllEdits(): void;
   dismissDiscardedEdit(edit: QueuedEdit): void;
   removeUserEdits(userId: string | null): Promise<void>;
   /** Sends the queue now and whenever the connection, the app state or the user changes. */
@@ -91,6 +93,7 @@ export async function loadPredictionQueue(
   return {
     store,
     failureStore,
+    sendAllEdits,
     async enqueueEdit(matchId, { homeGoals, awayGoals }, delayMs) {
       const userId = session.getUserId();
       if (userId === null) {

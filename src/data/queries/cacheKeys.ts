@@ -22,8 +22,15 @@ export const cacheKeys = {
     'match',
     matchId,
   ],
-  party: (userId: UserId, partyId: string): QueryKey => [...cacheKeys.game(userId), 'party', partyId],
-  leaderboard: (userId: UserId, partyId: string): QueryKey => [...cacheKeys.party(userId, partyId), 'rows'],
+  party: (userId: UserId, partyId: string): QueryKey => [
+    ...cacheKeys.game(userId),
+    'party',
+    partyId,
+  ],
+  leaderboard: (userId: UserId, partyId: string): QueryKey => [
+    ...cacheKeys.party(userId, partyId),
+    'rows',
+  ],
   invitations: (userId: UserId, partyId: string): QueryKey => [
     ...cacheKeys.party(userId, partyId),
     'invites',

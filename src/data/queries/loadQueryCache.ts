@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { isRefusal } from '@data/api/ApiError';
+import { FAST_POLL_INTERVAL_MS } from '@domain/freshness';
 import type { KeyValueStorage, Unsubscribe } from '@domain/services';
 
 const CACHE_FORMAT_VERSION = '1';
@@ -21,6 +22,8 @@ export async function loadQueryCache(storage: KeyValueStorage): Promise<QueryCac
     defaultOptions: {
       queries: {
         gcTime: Infinity,
+        refetchInterval: ({ state }) =>
+          state.status === 'error' && !isRefusal(state.error) && FAST_POLL_INTERVAL_MS,
         refetchOnReconnect: 'always',
         refetchOnWindowFocus: 'always',
         retry: (previousFailureCount, error) => previousFailureCount < 1 && !isRefusal(error),

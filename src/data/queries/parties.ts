@@ -1,8 +1,10 @@
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 
+import { isRefusal } from '@data/api/ApiError';
 import type { Client } from '@data/api/generated/client';
 import * as api from '@data/api/generated/sdk.gen';
 import type {
+  ErrorCode,
   InvitationInput,
   InvitationList,
   Party,
@@ -13,6 +15,8 @@ import { useAppData } from '@data/appData';
 import { cacheKeys } from './cacheKeys';
 import type { Mutation } from './session';
 import { usePrivateQuery } from './usePrivateQuery';
+
+const ADDRESS_ERROR_CODES: ErrorCode[] = ['invalid_email', 'already_member', 'already_invited'];
 
 export function usePartyQuery(partyId: string): UseQueryResult<Party> {
   return usePrivateQuery(
@@ -60,9 +64,28 @@ export function useRemoveMember(partyId: string, userId: string): Mutation {
 }
 
 export function useSendInvitations(partyId: string): Mutation<InvitationInput, InvitationList> {
-  return usePartyMutation((client, body) =>
-    api.sendInvitations({ client, path: { partyId }, body }),
-  );
+  return usePartyMutation((client, body) => sendInvitations(client, partyId, body));
+}
+
+/** When it rejects every address, the server gives only the first one's reason. */
+async function sendInvitations(
+  client: Client,
+  partyId: string,
+  body: InvitationInput,
+): Promise<InvitationList> {
+  const [email, ...otherEmails] = body.emails;
+  if (email === undefined) {
+    return { invitations: [], rejected: [] };
+  }
+  try {
+    return await api.sendInvitations({ client, path: { partyId }, body });
+  } catch (error) {
+    if (!isRefusal(error) || !ADDRESS_ERROR_CODES.includes(error.code)) {
+      throw error;
+    }
+    const otherResults = await sendInvitations(client, partyId, { ...body, emails: otherEmails });
+    return { ...otherResults, rejected: [{ email, code: error.code }, ...otherResults.rejected] };
+  }
 }
 
 export function useAcceptInvitation(invitationId: string): Mutation {
@@ -77,12 +100,30 @@ export function useRevokeInvitation(invitationId: string): Mutation {
   return usePartyMutation(client => api.revokeInvitation({ client, path: { invitationId } }));
 }
 
+/** Updates the cached party at once, so that an invalidated code cannot be shared. */
+function useJoinCodeMutation(
+  partyId: string,
+  sendRequest: (client: Client) => Promise<Pick<Party, 'joinCode'>>,
+): Mutation {
+  const { queryClient, session } = useAppData();
+  return usePartyMutation(async client => {
+    const { joinCode } = await sendRequest(client);
+    queryClient.setQueryData<Party>(
+      cacheKeys.party(session.getUserId(), partyId),
+      party => party && { ...party, joinCode },
+    );
+  });
+}
+
 export function useReplaceJoinCode(partyId: string): Mutation {
-  return usePartyMutation(client => api.replaceJoinCode({ client, path: { partyId } }));
+  return useJoinCodeMutation(partyId, client => api.replaceJoinCode({ client, path: { partyId } }));
 }
 
 export function useDisableJoinCode(partyId: string): Mutation {
-  return usePartyMutation(client => api.disableJoinCode({ client, path: { partyId } }));
+  return useJoinCodeMutation(partyId, async client => {
+    await api.disableJoinCode({ client, path: { partyId } });
+    return { joinCode: null };
+  });
 }
 
 export function useJoinParty(): Mutation<string, Party> {

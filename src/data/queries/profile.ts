@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import * as api from '@data/api/generated/sdk.gen';
 import type { UserProfile } from '@data/api/generated/types.gen';
 import { type AppData, useAppData } from '@data/appData';
-import { SLOW_POLL_INTERVAL_MS } from '@domain/freshness';
 import { type Preferences, selectPreferences } from '@domain/preferences';
 
 import { cacheKeys } from './cacheKeys';
@@ -15,22 +14,21 @@ export function useProfileQuery(): UseQueryResult<UserProfile> {
   const userId = useUserId();
   return useQuery({
     queryKey: cacheKeys.profile(userId),
-    queryFn: () => synchronizeProfile(appData),
+    queryFn: ({ signal }) => synchronizeProfile(appData, signal),
     enabled: userId !== null,
-    refetchInterval: query => query.state.status === 'error' && SLOW_POLL_INTERVAL_MS,
   });
 }
 
 /** Sends the device's unsent changes, then adopts the preferences of the resulting profile. */
-async function synchronizeProfile(appData: AppData): Promise<UserProfile> {
+async function synchronizeProfile(appData: AppData, signal: AbortSignal): Promise<UserProfile> {
   const { client, session, settingsStore } = appData;
   const body = settingsStore.getState().unsentChanges;
   const profile = await (body ? api.updateProfile({ client, body }) : api.getProfile({ client }));
-  if (profile.id !== session.getUserId()) {
+  if (signal.aborted || profile.id !== session.getUserId()) {
     return profile;
   }
   if (settingsStore.getState().unsentChanges !== body) {
-    return synchronizeProfile(appData);
+    return synchronizeProfile(appData, signal);
   }
   settingsStore.setState({ preferences: selectPreferences(profile), unsentChanges: null });
   return profile;

@@ -7,6 +7,7 @@ import {
   buildLiveMatch,
   buildMatchList,
   buildPrediction,
+  buildRankingRow,
   buildTimestamp,
 } from '@dev/testing/builders';
 import { renderApp } from '@dev/testing/renderApp';
@@ -136,4 +137,18 @@ test('warns when the feed has stopped during play', async () => {
   await renderApp({ responses: { 'GET /matches': matchList } });
 
   expect(screen.getByText('Scores may be delayed. Last update 12:54')).toBeOnTheScreen();
+});
+
+test('repeats a failed refresh of a leaderboard', async () => {
+  const phone = await renderLiveMatch({ isSignedIn: true, link: 'party/office' });
+  phone.api.responses['GET /parties/office/leaderboard'] = failToConnect;
+  await phone.returnToForeground();
+  await advanceTime(2000);
+  phone.api.responses['GET /parties/office/leaderboard'] = {
+    rows: [buildRankingRow('Robin', 1, 44)],
+  };
+
+  await advanceTime(10_000);
+
+  expect(screen.getByRole('button', { name: /44 points/ })).toBeOnTheScreen();
 });

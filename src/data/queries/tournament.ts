@@ -12,6 +12,7 @@ type MatchSnapshot = MatchList & { matches: Match[] };
 async function fetchMatchSnapshot({
   client,
   clock,
+  predictionQueue,
   queryClient,
   session,
 }: AppData): Promise<MatchSnapshot> {
@@ -35,6 +36,9 @@ async function fetchMatchSnapshot({
       void queryClient.invalidateQueries({ queryKey });
     }
   }
+  if (predictionQueue.failureStore.getState().failureCount > 0) {
+    predictionQueue.sendAllEdits();
+  }
   return { ...response, matches };
 }
 
@@ -51,6 +55,7 @@ export function useMatchSnapshotQuery<Data = MatchSnapshot>(
     queryFn: () => fetchMatchSnapshot(appData),
     staleTime: Infinity,
     retryOnMount: false,
+    refetchInterval: false,
     ...options,
   });
 }

@@ -9,6 +9,7 @@ import { type AppData, AppDataContext, loadAppData, startAppData } from '@data/a
 import { useMatchPolling } from '@data/queries/tournament';
 import type { AppServices } from '@domain/services';
 import { useAlerts } from '@ui/features/alerts/hooks/useAlerts';
+import { usePermissionPrompt } from '@ui/features/alerts/hooks/usePermissionPrompt';
 import { DiscardedEditNotice } from '@ui/features/predictions/components/DiscardedEditNotice';
 import { usePreferenceSynchronization } from '@ui/features/settings/hooks/usePreferenceSynchronization';
 import { ToastProvider } from '@ui/shared/components/ToastProvider';
@@ -61,6 +62,7 @@ function BackgroundTasks(): ReactNode {
   useMatchPolling();
   usePreferenceSynchronization();
   useAlerts();
+  usePermissionPrompt();
   return null;
 }
 

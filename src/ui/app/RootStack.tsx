@@ -65,7 +65,11 @@ export function RootStack(): ReactNode {
     >
       <Stack.Navigator screenOptions={{ headerShown: false, title: t('common.appName') }}>
         <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="MatchDetail" component={MatchDetailScreen} />
+        <Stack.Screen
+          name="MatchDetail"
+          component={MatchDetailScreen}
+          getId={({ params }) => params.matchId}
+        />
         <Stack.Screen name="Calendar" component={CalendarScreen} />
         <Stack.Screen name="Standings" component={StandingsScreen} />
         <Stack.Screen name="FavouriteTeam" component={FavouriteTeamScreen} />

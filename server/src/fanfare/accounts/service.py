@@ -1,12 +1,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fanfare.accounts.schemas import ProfileChanges
 from fanfare.alerts.devices import copy_settings_to_devices, delete_user_devices
-from fanfare.core.errors import ErrorCode, UnauthorizedError
+from fanfare.core.errors import SignInEndedError
 from fanfare.core.locks import AdvisoryLock, acquire_exclusive_lock
 from fanfare.matches.service import check_team_exists
 from fanfare.models.party import Invitation
@@ -18,7 +18,7 @@ from fanfare.rankings.outcome_counts import subtract_player_outcomes
 async def get_user(session: AsyncSession, user_id: UUID) -> User:
     user = await session.get(User, user_id)
     if user is None:
-        raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "The token's account has been deleted")
+        raise SignInEndedError
     return user
 
 
@@ -26,10 +26,10 @@ async def update_profile(
     session: AsyncSession, user_id: UUID, changes: ProfileChanges, now: datetime
 ) -> User:
     await check_team_exists(session, changes.get("favourite_team_id"))
-    user = await get_user(session, user_id)
-    user.assign_values(changes)
+    if changes:
+        await session.execute(update(User).where(User.id == user_id).values(**changes))
     await copy_settings_to_devices(session, user_id, changes, now)
-    return user
+    return await get_user(session, user_id)
 
 
 async def delete_account(session: AsyncSession, user_id: UUID) -> None:

@@ -1,4 +1,5 @@
 import asyncio
+import re
 import ssl
 from email.header import Header
 from email.mime.multipart import MIMEMultipart
@@ -13,7 +14,9 @@ from fanfare.core.settings import SmtpSettings
 
 # Shorter than the app's 10 s request timeout, so a code request ends with a 503.
 SEND_TIMEOUT_SECONDS = 8.0
-FIRST_PERMANENT_REPLY_CODE = 500
+MAILBOX_REPLY_CODES = {550, 551, 553}
+# "Relaying denied" and the like, which the host can correct. Such messages are retried.
+POLICY_REPLY_PATTERN = re.compile(r"^5\.7\.|relay|authentic", re.IGNORECASE)
 
 
 class SmtpMailSender:
@@ -30,10 +33,12 @@ class SmtpMailSender:
             async with asyncio.timeout(self._timeout_seconds):
                 await self._submit_message(message)
         except aiosmtplib.SMTPRecipientsRefused as error:
-            reply_code = error.recipients[0].code
-            is_permanent = reply_code >= FIRST_PERMANENT_REPLY_CODE
+            reply = error.recipients[0]
+            is_permanent = reply.code in MAILBOX_REPLY_CODES and not POLICY_REPLY_PATTERN.search(
+                reply.message
+            )
             error_class = RecipientRefusedError if is_permanent else MailDeliveryError
-            raise error_class(f"SMTP server refused the recipient with {reply_code}") from None
+            raise error_class(f"SMTP server refused the recipient with {reply.code}") from None
         except (aiosmtplib.SMTPException, OSError) as error:
             raise MailDeliveryError(f"SMTP delivery failed with {type(error).__name__}") from None
 

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, case, delete, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fanfare.alerts.events import is_awaiting_kickoff
+from fanfare.alerts.events import is_scheduled_after
 from fanfare.alerts.messages import KICKOFF_LEAD_TIME, build_kickoff_alert
 from fanfare.alerts.schemas import Alert, AlertSettingsInput, DeviceInput, StreamCredentials
 from fanfare.core.errors import ErrorCode, NotFoundError
@@ -17,7 +17,7 @@ from fanfare.models.alert import Device
 from fanfare.models.match import Match
 from fanfare.models.user import AlertScope, SignIn
 
-# The app registers on every start, so a device silent for this long has been uninstalled.
+# The app registers on every start, so a device inactive for this long has been uninstalled.
 DEVICE_RETENTION = timedelta(days=90)
 
 IS_MATCH_IN_SCOPE = or_(
@@ -92,7 +92,7 @@ async def list_kickoff_alerts(
         select(Match)
         .join(Device, IS_MATCH_IN_SCOPE)
         .where(Device.install_id == install_id, Device.alert_kickoff)
-        .where(is_awaiting_kickoff(now + KICKOFF_LEAD_TIME))
+        .where(is_scheduled_after(now + KICKOFF_LEAD_TIME))
         .order_by(Match.kickoff_utc, Match.provider_id)
     )
     return [build_kickoff_alert(match) for match in matches]

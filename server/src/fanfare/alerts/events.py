@@ -22,15 +22,17 @@ FULL_TIME_WINDOW = timedelta(hours=4)
 EXPIRED_EVENT_RETENTION = timedelta(days=1)
 
 
-def is_awaiting_kickoff(now: datetime) -> ColumnElement[bool]:
-    return (Match.status == MatchStatus.SCHEDULED) & ARE_TEAMS_KNOWN & (Match.kickoff_utc > now)
+def is_scheduled_after(timestamp: datetime) -> ColumnElement[bool]:
+    return (
+        (Match.status == MatchStatus.SCHEDULED) & ARE_TEAMS_KNOWN & (Match.kickoff_utc > timestamp)
+    )
 
 
 async def create_kickoff_events(session: AsyncSession, now: datetime) -> None:
     # Keeps an import from moving a kickoff between the query and the insert.
     await acquire_shared_lock(session, AdvisoryLock.MATCHES)
     is_due = Match.kickoff_utc <= now + messages.KICKOFF_LEAD_TIME
-    for match in await session.scalars(select(Match).where(is_awaiting_kickoff(now), is_due)):
+    for match in await session.scalars(select(Match).where(is_scheduled_after(now), is_due)):
         await create_event(session, messages.build_kickoff_alert(match), now)
 
 
@@ -44,7 +46,8 @@ async def create_match_events(
     """Compare the updated `match` with its previous state. A new match has no `previous_status`."""
     await expire_outdated_kickoff_events(session, match, now)
 
-    if previous_status in LIVE_STATUSES or match.status in LIVE_STATUSES:
+    is_during_play = previous_status in LIVE_STATUSES or match.status in LIVE_STATUSES
+    if is_during_play and match.status != MatchStatus.CANCELLED:
         for goal in previous_goals:
             if goal not in match.goals:
                 await create_disallowed_goal_event(session, match, goal, now)

@@ -1,3 +1,4 @@
+from contextlib import suppress
 from typing import Annotated
 from uuid import UUID
 
@@ -50,10 +51,15 @@ async def stream_alerts(websocket: WebSocket, session_factory: SessionFactoryDep
         device_id = await stream.authenticate_device(websocket, session_factory)
         await stream.stream_alerts(websocket, websocket.app.state.alert_dispatcher, device_id)
     except* (WebSocketDisconnect, TimeoutError):
-        # The device is gone or not reading, so it would not receive a close frame either.
+        # The device has disconnected or stopped reading, so it cannot receive a close frame.
         pass
     except* (NotFoundError, ValidationError, KeyError):
         # Starlette raises the KeyError for a binary frame.
-        await websocket.close(status.WS_1008_POLICY_VIOLATION)
+        await close_socket(websocket, status.WS_1008_POLICY_VIOLATION)
     except* DATABASE_ERRORS:
-        await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+        await close_socket(websocket, status.WS_1013_TRY_AGAIN_LATER)
+
+
+async def close_socket(websocket: WebSocket, code: int) -> None:
+    with suppress(WebSocketDisconnect):
+        await websocket.close(code)

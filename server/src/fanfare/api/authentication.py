@@ -7,7 +7,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select
 
 from fanfare.api.dependencies import ServicesDep, SessionDep, SettingsDep
-from fanfare.core.errors import ErrorCode, UnauthorizedError
+from fanfare.core.errors import ErrorCode, SignInEndedError, UnauthorizedError
 from fanfare.core.tokens import Identity, decode_token
 from fanfare.models.user import SignIn
 
@@ -30,7 +30,7 @@ async def get_caller(
 ) -> Identity:
     identity = await get_token_identity(bearer, settings, services)
     if await session.scalar(SELECT_SIGN_IN_ID, {"sign_in_id": identity.sign_in_id}) is None:
-        raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "The token's sign-in has ended")
+        raise SignInEndedError
     return identity
 
 

@@ -13,8 +13,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fanfare.auth.schemas import CodeRequestInput, CodeSignInInput, CodeSignInResult
 from fanfare.auth.sign_ins import create_sign_in
 from fanfare.core.database import SessionFactory
-from fanfare.core.errors import ErrorCode, UnauthorizedError, UnavailableError
-from fanfare.core.services import ApiServices, MailDeliveryError
+from fanfare.core.errors import ErrorCode, UnauthorizedError, UnavailableError, UnprocessableError
+from fanfare.core.services import ApiServices, MailDeliveryError, RecipientRefusedError
 from fanfare.mail.messages import build_code_message
 from fanfare.models.user import SignInCode, User
 from fanfare.rankings.aggregates import change_player_count
@@ -44,6 +44,8 @@ async def send_code(
     message = build_code_message(request.email, request.language, code)
     try:
         await services.mail_sender.send_mail(message)
+    except RecipientRefusedError as error:
+        raise UnprocessableError(ErrorCode.INVALID_EMAIL, str(error)) from error
     except MailDeliveryError as error:
         logger.warning("Could not send a sign-in code: %s", error)
         async with session_factory.begin() as session:

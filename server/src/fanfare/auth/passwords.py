@@ -9,7 +9,7 @@ from fanfare.auth.password_hashing import hash_password, verify_password
 from fanfare.auth.schemas import PasswordSignInInput, Tokens
 from fanfare.auth.sign_ins import create_sign_in
 from fanfare.core.database import SessionFactory
-from fanfare.core.errors import ErrorCode, ForbiddenError, UnauthorizedError
+from fanfare.core.errors import ErrorCode, ForbiddenError, SignInEndedError, UnauthorizedError
 from fanfare.core.tokens import Identity
 from fanfare.models.user import SignIn, User
 from fanfare.rate_limits.service import RateLimit, consume_quota, refund_quota
@@ -54,7 +54,7 @@ async def set_password(
 
     sign_in = await session.get(SignIn, identity.sign_in_id)
     if sign_in is None:
-        raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "The token's sign-in has ended")
+        raise SignInEndedError
     if now - sign_in.created_at > RECENT_SIGN_IN_WINDOW:
         message = "Setting a password requires a sign-in within the last 10 minutes"
         raise ForbiddenError(ErrorCode.RECENT_SIGN_IN_REQUIRED, message)

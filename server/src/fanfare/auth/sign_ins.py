@@ -7,7 +7,7 @@ from sqlalchemy import delete, insert, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fanfare.auth.schemas import Tokens
-from fanfare.core.errors import ErrorCode, UnauthorizedError
+from fanfare.core.errors import SignInEndedError
 from fanfare.core.tokens import Identity, decode_token, encode_token
 from fanfare.models.user import SignIn
 
@@ -42,7 +42,7 @@ async def refresh_sign_in(
         .returning(SignIn.id)
     )
     if sign_in_id is None:
-        raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "The token's sign-in has ended")
+        raise SignInEndedError
     return issue_tokens(identity, secret, now)
 
 

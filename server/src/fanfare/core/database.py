@@ -13,6 +13,12 @@ from sqlalchemy.ext.asyncio import (
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
+SERVER_SETTINGS = {
+    # Compiling a statement takes longer than running it.
+    "jit": "off",
+    # Releases the locks of a process that is suspended or unreachable.
+    "idle_in_transaction_session_timeout": "15s",
+}
 
 CONNECTION_ERRORS = (
     OSError,
@@ -33,8 +39,7 @@ def create_engine(database_url: str) -> AsyncEngine:
         connect_args={
             "dsn": database_url,
             "timeout": CONNECT_TIMEOUT_SECONDS,
-            # Compiling a statement takes longer than running it.
-            "server_settings": {"jit": "off"},
+            "server_settings": SERVER_SETTINGS,
         },
         pool_size=POOL_SIZE,
         max_overflow=0,

@@ -59,6 +59,11 @@ class UnauthorizedError(FanfareError):
     status = HTTPStatus.UNAUTHORIZED
 
 
+class SignInEndedError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__(ErrorCode.INVALID_TOKEN, "The token's sign-in has ended")
+
+
 class ForbiddenError(FanfareError):
     status = HTTPStatus.FORBIDDEN
 

@@ -1,12 +1,14 @@
 """Reading of the JSON files that a host supplies."""
 
 import json
+import os
+from datetime import UTC, datetime
 from pathlib import Path
 from typing import TypeVar
 
 from pydantic import BaseModel, ValidationError
 
-from fanfare.core.services import FeedError
+from fanfare.core.services import FeedError, FeedSnapshot
 
 MAX_FILE_BYTES = 5_000_000
 MAX_VALUE_LENGTH = 80
@@ -14,15 +16,16 @@ MAX_VALUE_LENGTH = 80
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
 
-def read_limited_file(path: Path) -> bytes:
+def read_file_snapshot(path: Path) -> FeedSnapshot:
     try:
         with path.open("rb") as file:
+            modified_at = datetime.fromtimestamp(os.fstat(file.fileno()).st_mtime, UTC)
             content = file.read(MAX_FILE_BYTES + 1)
     except OSError as error:
         raise FeedError(f"cannot read {path}: {error.strerror}") from error
     if len(content) > MAX_FILE_BYTES:
         raise FeedError(f"{path} is larger than 5 MB")
-    return content
+    return FeedSnapshot(content, modified_at)
 
 
 def parse_json_document(content: bytes, model_class: type[ModelT]) -> ModelT:

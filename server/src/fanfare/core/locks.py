@@ -20,9 +20,9 @@ SELECT_SHARED_LOCK = select(func.pg_advisory_xact_lock_shared(LOCK_KEY))
 SELECT_EXCLUSIVE_LOCK = select(func.pg_advisory_xact_lock(LOCK_KEY))
 
 
-async def acquire_shared_lock(session: AsyncSession, lock: AdvisoryLock) -> None:
-    await session.execute(SELECT_SHARED_LOCK, {"key": lock})
+async def acquire_shared_lock(session: AsyncSession, key: int) -> None:
+    await session.execute(SELECT_SHARED_LOCK, {"key": key})
 
 
-async def acquire_exclusive_lock(session: AsyncSession, lock: AdvisoryLock) -> None:
-    await session.execute(SELECT_EXCLUSIVE_LOCK, {"key": lock})
+async def acquire_exclusive_lock(session: AsyncSession, key: int) -> None:
+    await session.execute(SELECT_EXCLUSIVE_LOCK, {"key": key})

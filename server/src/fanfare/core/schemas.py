@@ -5,7 +5,13 @@ from datetime import UTC, datetime
 from typing import Annotated, Any, Self
 
 from email_validator import validate_email
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
 from sqlalchemy import Result
 
@@ -52,7 +58,11 @@ def normalize_email(address: str) -> str:
     return email.normalized.lower()
 
 
-def convert_to_utc(timestamp: datetime) -> datetime:
+def parse_timestamp(value: object) -> datetime:
+    """Accept only ISO 8601 with an offset. Pydantic would read 20260611 as seconds since 1970."""
+    timestamp = value if isinstance(value, datetime) else datetime.fromisoformat(str(value))
+    if timestamp.tzinfo is None:
+        raise ValueError("the timestamp needs Z or a UTC offset")
     if timestamp.year not in SUPPORTED_YEARS:
         raise ValueError(f"year {timestamp.year} is out of range")
     return timestamp.astimezone(UTC)
@@ -61,4 +71,4 @@ def convert_to_utc(timestamp: datetime) -> datetime:
 SingleLine = AfterValidator(check_single_line)
 EmailAddress = Annotated[str, StringConstraints(max_length=320), AfterValidator(normalize_email)]
 TeamCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
-Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
+Timestamp = Annotated[datetime, BeforeValidator(parse_timestamp)]

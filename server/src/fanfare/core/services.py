@@ -1,4 +1,4 @@
-"""Interfaces to the outside world. An entry point chooses their implementations."""
+"""Interfaces to external services. An entry point chooses their implementations."""
 
 from dataclasses import dataclass
 from datetime import datetime

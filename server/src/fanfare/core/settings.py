@@ -2,8 +2,9 @@
 
 from pathlib import Path
 from typing import Literal, Self, TypeVar
+from urllib.parse import urlsplit
 
-from pydantic import Field, NameEmail, SecretStr, ValidationError, model_validator
+from pydantic import Field, NameEmail, SecretStr, ValidationError, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -17,6 +18,16 @@ class EnvironmentSettings(BaseSettings):
 
 class DatabaseSettings(EnvironmentSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+
+    @field_validator("database_url")
+    @classmethod
+    def check_port(cls, database_url: str) -> str:
+        try:
+            _ = urlsplit(database_url).port
+        except ValueError:
+            # The original error can quote a part of the password.
+            raise ValueError("invalid port, or a password that is not percent-encoded") from None
+        return database_url
 
 
 class ApiSettings(DatabaseSettings):

@@ -92,9 +92,7 @@ async def store_teams(session: AsyncSession, records: list[FeedTeam]) -> set[str
 
 def parse_records(values: list[object]) -> tuple[list[FeedMatch], list[str]]:
     """Return the well-formed records and one problem for each of the other `values`."""
-    provider_ids = [
-        value.get("providerId") if isinstance(value, dict) else None for value in values
-    ]
+    provider_ids = [read_provider_id(value) for value in values]
     records, problems = [], []
     for provider_id, value in zip(provider_ids, values, strict=True):
         try:
@@ -136,13 +134,18 @@ async def check_update(
     session: AsyncSession, record: FeedMatch, match: Match, matches: dict[str, Match]
 ) -> None:
     validation.check_not_reopened(record, match)
-    if validation.get_fixture(match) is None:
+    if validation.get_fixture(record) != validation.get_fixture(match):
         validation.check_fixture_is_unique(record, matches.values())
     replacement = validation.describe_replaced_team(record, match)
     if replacement and await session.scalar(
         select(exists().where(Prediction.match_id == match.id))
     ):
         raise FeedRecordError(f"{replacement} but the match has predictions")
+
+
+def read_provider_id(value: object) -> object:
+    provider_id = value.get("providerId") if isinstance(value, dict) else None
+    return provider_id.strip() if isinstance(provider_id, str) else provider_id
 
 
 def format_problem(provider_id: object, description: str) -> str:

@@ -13,15 +13,14 @@ async def list_matches(
     request: Request, services: ServicesDep, since: str | None = None
 ) -> MatchList:
     match_cache: MatchCache = request.app.state.match_cache
-    now = services.clock.now()
-    snapshot = await match_cache.get_snapshot(now)
+    snapshot = await match_cache.get_snapshot()
     return MatchList(
         matches=None if since == snapshot.cursor else snapshot.matches,
         cursor=snapshot.cursor,
         tournament_name=snapshot.tournament_name,
         feed_updated_at=snapshot.feed_updated_at,
         is_scoring_pending=snapshot.is_scoring_pending,
-        server_time=now,
+        server_time=services.clock.now(),
     )
 
 

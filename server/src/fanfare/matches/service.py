@@ -1,14 +1,20 @@
 from dataclasses import dataclass
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from fanfare.core.errors import ErrorCode, UnprocessableError
+from fanfare.core.errors import ErrorCode, NotFoundError, UnprocessableError
 from fanfare.matches import schemas
 from fanfare.models.match import Match
 from fanfare.models.tournament import Team, Tournament
+
+
+class MatchNotFoundError(NotFoundError):
+    def __init__(self, match_id: UUID) -> None:
+        super().__init__(ErrorCode.MATCH_NOT_FOUND, f"No match with id={match_id}")
 
 
 @dataclass(frozen=True)

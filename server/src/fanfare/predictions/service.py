@@ -4,9 +4,10 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from fanfare.core.errors import ConflictError, ErrorCode, NotFoundError
+from fanfare.core.errors import ConflictError, ErrorCode
 from fanfare.core.locks import AdvisoryLock, acquire_shared_lock
 from fanfare.core.services import Clock
+from fanfare.matches.service import MatchNotFoundError
 from fanfare.predictions.schemas import (
     Prediction,
     PredictionBatchResult,
@@ -32,7 +33,7 @@ async def save_prediction(
     if result.saved_predictions:
         return result.saved_predictions[0]
     if result.rejected[0].code == ErrorCode.MATCH_NOT_FOUND:
-        raise NotFoundError(ErrorCode.MATCH_NOT_FOUND, f"No match with id={edit.match_id}")
+        raise MatchNotFoundError(edit.match_id)
     raise ConflictError(ErrorCode.PREDICTIONS_CLOSED, "Predictions closed")
 
 

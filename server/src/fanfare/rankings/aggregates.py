@@ -27,7 +27,7 @@ async def rebuild_histogram(session: AsyncSession) -> None:
 
 
 async def rebuild_leaders(session: AsyncSession) -> None:
-    # Selecting the candidates first joins only a few hundred users to break the ties.
+    # Only the first 100 and those tied with them are joined to `users` to break the ties.
     candidates = (
         select(ScoreTotal)
         .where(ScoreTotal.points > 0)

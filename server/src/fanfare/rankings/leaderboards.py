@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import Executable, bindparam, exists, func, select, true, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from fanfare.core.errors import SignInEndedError
 from fanfare.models.match import Match
 from fanfare.models.party import Membership
 from fanfare.models.prediction import Prediction
@@ -94,8 +95,12 @@ async def list_party_rows(
 
 async def get_global_leaderboard(session: AsyncSession, user_id: UUID) -> GlobalLeaderboard:
     rows = await session.execute(SELECT_GLOBAL_ROWS)
-    own_rows = await session.execute(SELECT_OWN_ROW, {"player_id": user_id})
+    own_rows = RankingRow.validate_rows(
+        await session.execute(SELECT_OWN_ROW, {"player_id": user_id})
+    )
+    if not own_rows:
+        raise SignInEndedError
     return GlobalLeaderboard(
         rows=RankingRow.validate_rows(rows),
-        own_row=RankingRow.model_validate(own_rows.one()),
+        own_row=own_rows[0],
     )

@@ -6,7 +6,8 @@ from sqlalchemy import JSON, Executable, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from fanfare.core.errors import ConflictError, ErrorCode, NotFoundError
+from fanfare.core.errors import ConflictError, ErrorCode
+from fanfare.matches.service import MatchNotFoundError
 from fanfare.models.match import STARTED_STATUSES, Match
 from fanfare.models.party import Membership, Party
 from fanfare.models.prediction import Prediction
@@ -68,7 +69,7 @@ async def get_match_predictions(
 ) -> MatchPredictions:
     status = await session.scalar(select(Match.status).where(Match.id == match_id))
     if status is None:
-        raise NotFoundError(ErrorCode.MATCH_NOT_FOUND, f"No match with id={match_id}")
+        raise MatchNotFoundError(match_id)
     if status not in STARTED_STATUSES:
         message = f"Predictions are hidden while the match's status is '{status}'"
         raise ConflictError(ErrorCode.PREDICTIONS_HIDDEN, message)

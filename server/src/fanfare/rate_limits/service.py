@@ -5,10 +5,11 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, delete, func, insert, literal, select
+from sqlalchemy import delete, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fanfare.core.errors import ErrorCode, RateLimitError
+from fanfare.core.locks import acquire_exclusive_lock
 from fanfare.models.rate_limit import QuotaUsage
 
 
@@ -25,8 +26,7 @@ async def consume_quota(
 ) -> UUID:
     """Record one use of `limit` by `subject` and return its id, or raise RateLimitError."""
     key = hashlib.sha256(f"{limit.name}:{subject}".encode()).digest()
-    lock_key = literal(int.from_bytes(key[:8], signed=True), BigInteger)
-    await session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    await acquire_exclusive_lock(session, int.from_bytes(key[:8], signed=True))
 
     result = await session.execute(
         select(func.count(), func.min(QuotaUsage.expires_at)).where(

@@ -26,6 +26,8 @@ export function HomePager(): ReactNode {
   const progress = useSharedValue(0);
   const scrollOffset = useSharedValue(0);
   const [pageIndex, setPageIndex] = useState(0);
+  // Without a height in its style, the carousel keeps its first one when a banner appears.
+  const [height, setHeight] = useState<number>();
   const isFocused = useIsFocused();
   const { width } = useSafeAreaFrame();
 
@@ -56,28 +58,30 @@ export function HomePager(): ReactNode {
     <>
       <PagerTabs progress={progress} selectedIndex={pageIndex} onSelect={showPage} />
       <ConnectionBanner />
-      <Carousel
-        ref={carouselRef}
-        data={PAGE_NAMES}
-        loop={false}
-        overscrollEnabled={false}
-        itemSize={width}
-        animation={PAGE_ANIMATION}
-        progress={progress}
-        scrollOffsetValue={scrollOffset}
-        onConfigurePanGesture={configureGesture}
-        onSnapToItem={setPageIndex}
-        style={styles.fill}
-        renderItem={({ item: pageName, index }) => (
-          <View style={styles.fill}>
-            {pageName === 'now' && <NowPage />}
-            {pageName === 'results' && <ResultsPage />}
-            {pageName === 'challenge' && (
-              <ChallengePage isVisible={isFocused && index === pageIndex} />
-            )}
-          </View>
-        )}
-      />
+      <View style={styles.fill} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+        <Carousel
+          ref={carouselRef}
+          data={PAGE_NAMES}
+          loop={false}
+          overscrollEnabled={false}
+          itemSize={width}
+          animation={PAGE_ANIMATION}
+          progress={progress}
+          scrollOffsetValue={scrollOffset}
+          onConfigurePanGesture={configureGesture}
+          onSnapToItem={setPageIndex}
+          style={[StyleSheet.absoluteFill, { height }]}
+          renderItem={({ item: pageName, index }) => (
+            <View style={styles.fill}>
+              {pageName === 'now' && <NowPage />}
+              {pageName === 'results' && <ResultsPage />}
+              {pageName === 'challenge' && (
+                <ChallengePage isVisible={isFocused && index === pageIndex} />
+              )}
+            </View>
+          )}
+        />
+      </View>
     </>
   );
 }

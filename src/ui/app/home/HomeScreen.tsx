@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SignedOutEditBanner } from '@ui/features/predictions/components/SignedOutEditBanner';
 import { Column, Row } from '@ui/shared/components/Flex';
 import { Icon } from '@ui/shared/components/Icon';
 import { IconButton } from '@ui/shared/components/IconButton';
@@ -46,6 +47,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           onPress={() => navigation.navigate('Menu')}
         />
       </Row>
+      <SignedOutEditBanner />
       <HomePager />
     </Column>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Animated, {
   interpolate,
   interpolateColor,
@@ -16,6 +16,7 @@ import { useTheme } from '@ui/shared/theme/useTheme';
 
 export const PAGE_NAMES: ('now' | 'results' | 'challenge')[] = ['now', 'results', 'challenge'];
 
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 const DOT_SIZE = 6;
 const SELECTED_DOT_WIDTH = 22;
 
@@ -28,7 +29,7 @@ type PagerTabsProps = {
 export function PagerTabs({ progress, selectedIndex, onSelect }: PagerTabsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row role="tablist" gap="none" style={styles.tabs}>
+    <Row accessibilityRole={TAB_LIST_ROLE} gap="none" style={styles.tabs}>
       {PAGE_NAMES.map((pageName, index) => (
         <Touchable
           key={pageName}

@@ -20,5 +20,7 @@ test('moves a later round to the top once it is the first visible', () => {
 });
 
 test('connects only a match that names its next match', () => {
-  expect(computeBracketLayout(ROUNDS, 0, SIZE).connectorPath).toBe('M100 44h10V94H120');
+  expect(computeBracketLayout(ROUNDS, 0, SIZE).connectors).toEqual([
+    { matchId: 'ARG-CRO', left: 100, startY: 44, endY: 94 },
+  ]);
 });

@@ -5,10 +5,12 @@ export const BRACKET_COLUMN_GAP = 20;
 const ROW_GAP = 12;
 
 export type BracketSize = { cardWidth: number; cardHeight: number };
-export type BracketCard = { match: Match; left: number; top: number };
+type BracketCard = { match: Match; left: number; top: number };
+/** Runs from the right edge of a match to the match in which its winner plays. */
+export type BracketConnector = { matchId: string; left: number; startY: number; endY: number };
 export type BracketLayout = {
   cards: BracketCard[];
-  connectorPath: string;
+  connectors: BracketConnector[];
   width: number;
   height: number;
 };
@@ -40,8 +42,8 @@ export function computeBracketLayout(
       return [];
     }
     const [startY, endY] = [card.top + cardHeight / 2, nextCard.top + cardHeight / 2];
-    return `M${card.left + cardWidth} ${startY}h${BRACKET_COLUMN_GAP / 2}V${endY}H${nextCard.left}`;
+    return { matchId: card.match.id, left: card.left + cardWidth, startY, endY };
   });
   const width = rounds.length * (cardWidth + BRACKET_COLUMN_GAP) - BRACKET_COLUMN_GAP;
-  return { cards, connectorPath: connectors.join(''), width, height };
+  return { cards, connectors: connectors.filter(({ startY }) => startY < height), width, height };
 }

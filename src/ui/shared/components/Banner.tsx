@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@ui/shared/hooks/useAnnouncement';
 import { RADII, SPACING } from '@ui/shared/theme/metrics';
@@ -27,7 +27,21 @@ export function Banner({ icon, text, action }: BannerProps): ReactNode {
   );
 }
 
+/** A banner directly below a screen's header. */
+export function HeaderBanner(props: BannerProps): ReactNode {
+  return (
+    <View style={styles.headerContainer}>
+      <Banner {...props} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  headerContainer: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
   banner: { paddingHorizontal: SPACING.md, borderRadius: RADII.control },
   text: { paddingVertical: SPACING.sm },
 });

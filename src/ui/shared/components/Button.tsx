@@ -2,7 +2,13 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { ColorName } from '@ui/shared/theme/colors';
-import { CONTROL_HEIGHT, RADII, SPACING, TOUCH_SIZE } from '@ui/shared/theme/metrics';
+import {
+  CONTROL_HEIGHT,
+  DISABLED_OPACITY,
+  RADII,
+  SPACING,
+  TOUCH_SIZE,
+} from '@ui/shared/theme/metrics';
 import { useTheme } from '@ui/shared/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -79,6 +85,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   small: { minHeight: TOUCH_SIZE, borderRadius: RADII.control },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   fill: { flexGrow: 1 },
 });

@@ -40,7 +40,7 @@ export function ConfirmDialog({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={isBusy ? undefined : onClose}
     >
       <View
         style={[

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { joinPhrases } from '@ui/shared/i18n/formatText';
-import { SPACING } from '@ui/shared/theme/metrics';
+import { DISABLED_OPACITY, SPACING } from '@ui/shared/theme/metrics';
 import { useTheme } from '@ui/shared/theme/useTheme';
 
 import { Column, Row } from './Flex';
@@ -59,7 +59,7 @@ export function ListItem({
           <Typography
             variant={subtitle ? 'strong' : 'body'}
             color={isDestructive ? 'live' : 'text'}
-            numberOfLines={2}
+            numberOfLines={3}
           >
             {title}
           </Typography>
@@ -102,5 +102,5 @@ export function ListItem({
 const styles = StyleSheet.create({
   texts: { paddingVertical: SPACING.md },
   titles: { flexShrink: 1 },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

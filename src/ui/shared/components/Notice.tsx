@@ -5,8 +5,9 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@ui/shared/hooks/useAnnouncement';
+import { useKeyboardHeight } from '@ui/shared/hooks/useKeyboardHeight';
 import { joinPhrases } from '@ui/shared/i18n/formatText';
-import { CONTROL_HEIGHT, RADII, SPACING, TRANSITION_MS } from '@ui/shared/theme/metrics';
+import { RADII, SPACING, TRANSITION_MS } from '@ui/shared/theme/metrics';
 import { useTheme } from '@ui/shared/theme/useTheme';
 
 import { Column } from './Flex';
@@ -14,7 +15,8 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-const FOOTER_HEIGHT = CONTROL_HEIGHT + SPACING.xl;
+// Above a screen's footer button and the horn.
+const BOTTOM_OFFSET = 92;
 
 export type NoticeContent = { icon: IconName; title: string; message?: string };
 
@@ -27,9 +29,10 @@ export function Notice({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   useAnnouncement(joinPhrases(title, message));
   const themedStyle = {
-    bottom: insets.bottom + FOOTER_HEIGHT,
+    bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET,
     backgroundColor: colors.text,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   };

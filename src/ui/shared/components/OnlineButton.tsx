@@ -7,12 +7,12 @@ import { Column } from './Flex';
 import { OfflineNote } from './OfflineNote';
 
 /** A button that is disabled, with the reason, while the app is offline. */
-export function OnlineButton({ isDisabled, ...props }: ButtonProps): ReactNode {
+export function OnlineButton(props: Omit<ButtonProps, 'isDisabled'>): ReactNode {
   const isOffline = useIsOffline();
   return (
     <Column>
       <OfflineNote />
-      <Button {...props} isDisabled={isDisabled || isOffline} />
+      <Button {...props} isDisabled={isOffline} />
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
@@ -10,6 +10,7 @@ import { HEADER_HEIGHT, SPACING } from '@ui/shared/theme/metrics';
 import { ConnectionBanner } from './ConnectionBanner';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
+import { KeyboardArea } from './KeyboardArea';
 import { Typography } from './Typography';
 
 type ScreenLayoutProps = PropsWithChildren<{
@@ -36,11 +37,7 @@ export function Screen({
   const isTitleLong = title !== undefined && title.length > titleCapacity;
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.screen, { paddingTop: insets.top }]}
-    >
+    <KeyboardArea>
       <Row gap="md" justify="space-between" style={styles.header}>
         <IconButton
           icon="chevron-left"
@@ -61,18 +58,18 @@ export function Screen({
       </Row>
       <ConnectionBanner />
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
-      <View style={styles.screen}>{children}</View>
+      <View style={styles.body}>{children}</View>
       {footer && (
         <Column style={[styles.footer, { paddingBottom: SPACING.md + insets.bottom }]}>
           {footer}
         </Column>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardArea>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  body: { flex: 1 },
   header: { minHeight: HEADER_HEIGHT, paddingHorizontal: SPACING.lg },
   toolbar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   footer: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },

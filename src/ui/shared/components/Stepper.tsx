@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppData } from '@data/appData';
+import { DISABLED_OPACITY } from '@ui/shared/theme/metrics';
 
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
@@ -17,15 +18,24 @@ type StepperProps = {
   max: number;
   onStep(step: number): void;
   isLarge?: boolean;
+  isDisabled?: boolean;
 };
 
-export function Stepper({ label, value, max, onStep, isLarge }: StepperProps): ReactNode {
+export function Stepper({
+  label,
+  value,
+  max,
+  onStep,
+  isLarge,
+  isDisabled,
+}: StepperProps): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useAppData().services;
   const valueText = String(value ?? '–');
 
   function applyStep(step: number): void {
-    if (value === undefined || (value + step >= 0 && value + step <= max)) {
+    const isInRange = value === undefined || (value + step >= 0 && value + step <= max);
+    if (isInRange && !isDisabled) {
       haptics.playSelection();
       onStep(step);
     }
@@ -41,12 +51,13 @@ export function Stepper({ label, value, max, onStep, isLarge }: StepperProps): R
       {valueText}
     </Typography>
   );
-  const buttonStyle = isLarge && styles.largeButton;
+  const buttonStyle = [isLarge && styles.largeButton, isDisabled && styles.disabled];
   return (
     <Column
       accessible
       accessibilityRole="adjustable"
       aria-label={label}
+      aria-disabled={isDisabled}
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={event =>
@@ -77,5 +88,6 @@ export function Stepper({ label, value, max, onStep, isLarge }: StepperProps): R
 
 const styles = StyleSheet.create({
   value: { minWidth: 40 },
+  disabled: { opacity: DISABLED_OPACITY },
   largeButton: { width: 56, height: 56 },
 });

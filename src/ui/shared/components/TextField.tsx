@@ -1,5 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import {
+  Platform,
   type StyleProp,
   StyleSheet,
   TextInput,
@@ -62,7 +63,7 @@ export function TextField({
           aria-label={label}
           autoCorrect={false}
           placeholderTextColor={colors.muted}
-          selectionColor={colors.primary}
+          selectionColor={Platform.select({ ios: colors.primary })}
           maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -6,6 +6,8 @@ import 'moment/locale/nl';
 import type { Language } from '@data/api/generated/types.gen';
 import { DAY_MS, MINUTE_MS, splitMinutes } from '@domain/time';
 
+import { joinDetails } from './formatText';
+
 type Timestamp = string | number;
 type OffsetResolver = (timestampMs: number) => number;
 
@@ -78,7 +80,7 @@ export function createDateFormatter({
     formatTime,
     formatDay,
     formatDayWithDate: timestamp =>
-      [formatRelativeDay(timestamp), formatDate(timestamp)].filter(Boolean).join(' · '),
+      joinDetails(formatRelativeDay(timestamp), formatDate(timestamp)),
     formatDayAndTime: timestamp => `${formatDay(timestamp)}, ${formatTime(timestamp)}`,
     formatPastTime(timestamp) {
       const time = formatTime(timestamp);

@@ -37,7 +37,8 @@ export const nl: Translation = {
     lastUpdated: 'Je bent offline. Bijgewerkt: {{time}}',
     offlineHint: 'Dit wordt geladen zodra je weer verbinding hebt.',
     needed: 'Hiervoor heb je verbinding nodig.',
-    neededForParties: 'Je hebt verbinding nodig om een pool te maken, te wijzigen of mee te doen.',
+    neededForParties:
+      'Je hebt verbinding nodig om een pool te maken, te wijzigen of eraan mee te doen.',
     stale: 'Standen lopen mogelijk achter. Laatste update: {{time}}',
     loadFailed: 'Laden is niet gelukt',
     loadFailedHint: 'Controleer je verbinding en probeer het opnieuw.',
@@ -74,6 +75,7 @@ export const nl: Translation = {
     postponed: 'Uitgesteld',
     cancelled: 'Afgelast',
     goals: 'Doelpunten',
+    form: 'Vorm',
     unknownScorer: 'Doelpunt',
     penaltyGoal: '{{scorer}} (pen.)',
     ownGoal: '{{scorer}} (e.d.)',
@@ -115,7 +117,7 @@ export const nl: Translation = {
     noKnockout: 'Nog geen knock-outduels',
   },
   team: {
-    title: 'Favoriete team',
+    title: 'Favoriet team',
     myTeam: 'Mijn team',
     choose: 'Team kiezen',
     change: 'Wijzig',
@@ -148,6 +150,12 @@ export const nl: Translation = {
     closesIn: 'Sluit over {{duration}}',
     closed: 'Voorspellen gesloten',
     discarded: 'Je {{score}} voor {{home}} – {{away}} is niet vóór de aftrap verstuurd.',
+    discardedCancelled:
+      'Je {{score}} voor {{home}} – {{away}} is niet opgeslagen: de wedstrijd is afgelast.',
+    discardedUnknown:
+      'Je {{score}} is niet opgeslagen: die wedstrijd hoort niet meer bij het toernooi.',
+    signInToSend_one: 'Je bent uitgelogd. Log in om {{count}} voorspelling te versturen.',
+    signInToSend_other: 'Je bent uitgelogd. Log in om {{count}} voorspellingen te versturen.',
     draw: 'Gelijk',
     chooseScore: 'Tik op + of kies een uitslag om te beginnen.',
     rules: 'Exacte uitslag: 3 punten. Juiste winnaar of gelijkspel: 1 punt.',
@@ -163,7 +171,7 @@ export const nl: Translation = {
     emptyHint: 'Nieuwe wedstrijden gaan open zodra de teams bekend zijn.',
   },
   challenge: {
-    headline: 'Voorspel de uitslag.\nKlop je vrienden.',
+    headline: 'Voorspel de uitslag.\nVersla je vrienden.',
     pitch: 'Voorspel elke wedstrijd en begin je eigen pool met vrienden, familie of collega’s.',
     signIn: 'Log in om mee te doen',
     rulesTitle: 'Zo werken de punten',
@@ -178,7 +186,7 @@ export const nl: Translation = {
     ofPlayers: 'van {{total}}',
     topPercent: 'top {{percent}}%',
     predictedCount: '{{predictedCount}} van {{matchCount}} voorspeld',
-    nextCloses: 'Sluit over {{duration}}',
+    nextCloses: 'Volgende sluit over {{duration}}',
     openCount_one: 'nog {{count}}',
     openCount_other: 'nog {{count}}',
     yourParties: 'Je pools',

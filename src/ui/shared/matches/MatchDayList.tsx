@@ -12,7 +12,7 @@ import { SPACING } from '@ui/shared/theme/metrics';
 
 export type MatchDayListHandle = { scrollToToday(): void };
 
-export type RowPosition = { isFirst: boolean; isLast: boolean };
+type RowPosition = { isFirst: boolean; isLast: boolean };
 
 type ListEntry =
   | { type: 'header'; key: string; title: string; detail: string | undefined; isPast: boolean }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
 import type { Match } from '@data/api/generated/types.gen';
-import { useServerTime } from '@data/stores/useServerTime';
-import { formatMatchScore, formatScore, isFinished, isOpen } from '@domain/match';
+import { useIsOpen } from '@data/stores/useServerTime';
+import { formatMatchScore, formatScore, isFinished } from '@domain/match';
 import { Badge, type BadgeProps } from '@ui/shared/components/Badge';
 import { Row } from '@ui/shared/components/Flex';
 import { PopOnChange } from '@ui/shared/components/PopOnChange';
@@ -28,7 +28,7 @@ const MAX_LARGE_TIME_LENGTH = 5;
 type MatchRowProps = {
   match: Match;
   caption: string;
-  /** Replaces the badge with the match's status or the user's prediction. */
+  /** Shown instead of the user's own prediction. */
   badge?: BadgeProps;
 };
 
@@ -42,19 +42,25 @@ export const MatchRow = memo(function MatchRow({
   const { formatResult, formatTime } = useLocale();
   const { isCompact } = useContentWidth();
   const openPrediction = useOpenPrediction(match.id);
-  const canPredict = useServerTime(nowMs => isOpen(match, nowMs));
+  const canPredict = useIsOpen(match);
   const statusBadge = useStatusBadge(match);
   const predictionBadge = usePredictionBadge(match, canPredict);
 
-  const shownBadge =
-    badge ?? (isFinished(match) ? predictionBadge : (statusBadge ?? predictionBadge));
+  const shownStatusBadge = isFinished(match) ? undefined : statusBadge;
+  const shownBadge = badge ?? predictionBadge;
   const score = formatMatchScore(match);
   const time = formatTime(match.kickoffUtc);
   const details = joinDetails(caption, formatDecider(t, match));
   return (
     <Touchable
       role="button"
-      label={joinPhrases(formatResult(match), !score && time, details, shownBadge?.label)}
+      label={joinPhrases(
+        formatResult(match),
+        !score && time,
+        details,
+        shownStatusBadge?.label,
+        shownBadge?.label,
+      )}
       onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
       style={[styles.row, isCompact && styles.compactRow]}
     >
@@ -78,6 +84,7 @@ export const MatchRow = memo(function MatchRow({
         <Typography variant="caption" color="muted" align="center">
           {details}
         </Typography>
+        {shownStatusBadge && <Badge {...shownStatusBadge} />}
         {shownBadge && !canPredict && <Badge {...shownBadge} />}
         {shownBadge && canPredict && (
           // A shortcut for touch. A screen reader reaches the same screen through Match Detail.

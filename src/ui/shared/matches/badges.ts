@@ -78,6 +78,9 @@ export function usePredictionBadge(match: Match, canPredict: boolean): BadgeProp
     return { ...stateBadge, label: joinDetails(score, stateBadge?.label) };
   }
   const label = t('prediction.own', { score });
+  if (prediction.livePoints !== null) {
+    return { ...stateBadge, label: joinDetails(label, stateBadge?.label) };
+  }
   return prediction.points === null
     ? { label, icon: 'check' }
     : buildScoredPredictionBadge(t, label, prediction.points);

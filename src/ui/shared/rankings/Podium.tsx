@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { RankingRow } from '@data/api/generated/types.gen';
-import { useUserId } from '@data/queries/session';
 import { Avatar } from '@ui/shared/components/Avatar';
 import { Column, Row } from '@ui/shared/components/Flex';
 import { HeroCard } from '@ui/shared/components/HeroCard';
 import { HeroMessage } from '@ui/shared/components/HeroMessage';
 import { Icon } from '@ui/shared/components/Icon';
 import { Typography } from '@ui/shared/components/Typography';
+import { usePlayerName } from '@ui/shared/hooks/usePlayerName';
 import { SPACING } from '@ui/shared/theme/metrics';
 
 // Left to right: second, first, third.
@@ -38,7 +38,7 @@ export function Podium({ rows }: { rows: RankingRow[] }): ReactNode {
 
 function PodiumColumn({ row }: { row: RankingRow }): ReactNode {
   const { t } = useTranslation();
-  const name = row.userId === useUserId() ? t('common.you') : row.displayName;
+  const { name } = usePlayerName(row);
   const isLeader = row.rank === 1;
   return (
     <Column fill align="center" gap="xs">

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import type { RankingRow } from '@data/api/generated/types.gen';
-import { useUserId } from '@data/queries/session';
 import { Avatar } from '@ui/shared/components/Avatar';
 import { Badge } from '@ui/shared/components/Badge';
 import { Divider, ListCard } from '@ui/shared/components/Card';
@@ -12,6 +11,7 @@ import { Row } from '@ui/shared/components/Flex';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { Typography } from '@ui/shared/components/Typography';
 import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { usePlayerName } from '@ui/shared/hooks/usePlayerName';
 import { formatRank, formatSigned, joinPhrases } from '@ui/shared/i18n/formatText';
 import { SPACING, TRANSITION_MS } from '@ui/shared/theme/metrics';
 import { useTheme } from '@ui/shared/theme/useTheme';
@@ -58,8 +58,7 @@ export function RankingTableRow({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isNarrow } = useContentWidth();
-  const isOwnRow = row.userId === useUserId();
-  const name = isOwnRow ? t('common.you') : row.displayName;
+  const { name, isOwnRow } = usePlayerName(row);
   const livePoints = row.livePoints ? formatSigned(row.livePoints) : undefined;
   const label = joinPhrases(
     row.rank === null ? name : `${row.rank}. ${name}`,

@@ -5,6 +5,7 @@ export const FLAG_SIZES = { xs: 22, sm: 30, md: 44, lg: 64, xl: 88 };
 export const TOUCH_SIZE = 44;
 export const CONTROL_HEIGHT = 52;
 export const HEADER_HEIGHT = 56;
+export const DISABLED_OPACITY = 0.45;
 export const TRANSITION_MS = 240;
 
 export type Spacing = keyof typeof SPACING;

@@ -11,10 +11,11 @@ from fanfare.core.schemas import normalize_email
 from fanfare.mail.messages import build_invitation_message
 from fanfare.mail.outbox import enqueue_mail
 from fanfare.mail.texts import Language
-from fanfare.models.party import Invitation, InvitationStatus, Membership, Party
+from fanfare.models.party import Invitation, Membership, Party
 from fanfare.models.user import LanguageSetting, User
 from fanfare.parties.access import get_owned_party
 from fanfare.parties.invitations import schemas
+from fanfare.parties.invitations.answering import IS_PENDING
 from fanfare.parties.memberships import check_party_capacity, lock_party
 from fanfare.rate_limits.service import RateLimit, consume_quota
 
@@ -32,7 +33,7 @@ async def list_pending_invitations(
     await get_owned_party(session, party_id, user_id)
     invitations = await session.scalars(
         select(Invitation)
-        .where(Invitation.party_id == party_id, Invitation.status == InvitationStatus.PENDING)
+        .where(Invitation.party_id == party_id, IS_PENDING)
         .order_by(Invitation.created_at.desc(), Invitation.email)
     )
     return [schemas.Invitation.model_validate(invitation) for invitation in invitations]
@@ -102,7 +103,7 @@ async def check_not_member_or_invited(session: AsyncSession, party_id: UUID, ema
     is_invited = exists().where(
         Invitation.party_id == party_id,
         Invitation.email == email,
-        Invitation.status == InvitationStatus.PENDING,
+        IS_PENDING,
     )
     if await session.scalar(select(is_invited)):
         raise UnprocessableError(ErrorCode.ALREADY_INVITED, "Already invited")

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { SIGN_IN_CODE_LENGTH } from '@domain/textInput';
 import { Row } from '@ui/shared/components/Flex';
@@ -28,10 +28,11 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactNo
       </Row>
       <TextInput
         autoFocus
-        caretHidden
+        // On Android, hiding the caret also hides Paste.
+        caretHidden={Platform.OS === 'ios'}
         aria-label={t('signIn.code')}
         inputMode="numeric"
-        autoComplete="one-time-code"
+        autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}
         value={code}
         onChangeText={text => onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
         style={[StyleSheet.absoluteFill, styles.input]}

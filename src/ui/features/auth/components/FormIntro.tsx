@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Column } from '@ui/shared/components/Flex';
 import { Icon, type IconName } from '@ui/shared/components/Icon';
 import { Tile } from '@ui/shared/components/Tile';
 import { Typography } from '@ui/shared/components/Typography';
-import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
 import { SPACING } from '@ui/shared/theme/metrics';
+
+const MIN_HEIGHT_WITH_ICON = 780;
 
 type FormIntroProps = { icon: IconName; title: string; message: string };
 
 export function FormIntro({ icon, title, message }: FormIntroProps): ReactNode {
   // On a small screen the keyboard leaves no room for the icon above the field.
-  const { isNarrow } = useContentWidth();
+  const isShort = useSafeAreaFrame().height < MIN_HEIGHT_WITH_ICON;
   return (
     <>
-      {!isNarrow && (
+      {!isShort && (
         <View style={styles.icon}>
           <Tile tone="primary" isLarge>
             <Icon name={icon} size="lg" color="primary" />
@@ -23,7 +25,7 @@ export function FormIntro({ icon, title, message }: FormIntroProps): ReactNode {
         </View>
       )}
       <Column>
-        <Typography role="heading" variant={isNarrow ? 'title' : 'headline'}>
+        <Typography role="heading" variant={isShort ? 'title' : 'headline'}>
           {title}
         </Typography>
         <Typography color="muted">{message}</Typography>

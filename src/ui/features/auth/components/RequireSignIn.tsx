@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { Fragment, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUserId } from '@data/queries/session';
@@ -8,12 +8,13 @@ import { Screen } from '@ui/shared/components/Screen';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
 import { useAppNavigation } from '@ui/shared/routes';
 
-/** Stands in for a private screen that a link or an ended sign-in has left without a user. */
+/** Replaces a private screen that a link or an ended sign-in has left without a user. */
 export function RequireSignIn({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  if (useUserId() !== null) {
-    return children;
+  const userId = useUserId();
+  if (userId !== null) {
+    return <Fragment key={userId}>{children}</Fragment>;
   }
   return (
     <Screen>

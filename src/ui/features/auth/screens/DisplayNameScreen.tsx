@@ -10,7 +10,7 @@ import type { ScreenProps } from '@ui/shared/routes';
 export function DisplayNameScreen({ navigation }: ScreenProps<'DisplayName'>): ReactNode {
   const { t } = useTranslation();
   const { data: profile } = useProfileQuery();
-  const renaming = useChangeDisplayName();
+  const renameMutation = useChangeDisplayName();
   return (
     <NameForm
       title={t('account.displayName')}
@@ -18,8 +18,8 @@ export function DisplayNameScreen({ navigation }: ScreenProps<'DisplayName'>): R
       submitLabel={t('common.save')}
       initialName={profile?.displayName}
       length={DISPLAY_NAME_LENGTH}
-      mutation={renaming}
-      onSubmit={name => renaming.mutate(name, { onSuccess: () => navigation.goBack() })}
+      mutation={renameMutation}
+      onSubmit={name => renameMutation.mutate(name, { onSuccess: () => navigation.goBack() })}
     >
       <Typography color="muted">{t('signIn.nameHint')}</Typography>
     </NameForm>

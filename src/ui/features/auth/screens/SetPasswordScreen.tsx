@@ -19,20 +19,20 @@ export function SetPasswordScreen({ navigation }: ScreenProps<'SetPassword'>): R
   const { t } = useTranslation();
   const showToast = useShowToast();
   const { data: profile } = useProfileQuery();
-  const { reset: resetSaving, ...saving } = useSetPassword();
+  const { reset: resetMutation, ...saveMutation } = useSetPassword();
   const codeRequest = useCodeRequest();
   const [password, setPassword] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const isValid = hasValidLength(password, PASSWORD_LENGTH);
-  const needsNewSignIn = hasErrorCode(saving.error, 'recent_sign_in_required');
+  const needsNewSignIn = hasErrorCode(saveMutation.error, 'recent_sign_in_required');
 
   // On return from the code screen, the typed password can be saved again.
-  useEffect(() => navigation.addListener('focus', resetSaving), [navigation, resetSaving]);
+  useEffect(() => navigation.addListener('focus', resetMutation), [navigation, resetMutation]);
 
   function savePassword(): void {
     setHasSubmitted(true);
-    if (isValid && !saving.isPending) {
-      saving.mutate(password, {
+    if (isValid && !saveMutation.isPending) {
+      saveMutation.mutate(password, {
         onSuccess() {
           showToast({ icon: 'check-circle-outline', title: t('account.passwordSaved') });
           navigation.goBack();
@@ -48,7 +48,7 @@ export function SetPasswordScreen({ navigation }: ScreenProps<'SetPassword'>): R
           isBusy: codeRequest.isPending,
           onPress: () => codeRequest.requestCode(profile.email),
         }
-      : { label: t('common.save'), isBusy: saving.isPending, onPress: savePassword };
+      : { label: t('common.save'), isBusy: saveMutation.isPending, onPress: savePassword };
   return (
     <Screen
       title={t(profile?.hasPassword ? 'account.changePassword' : 'account.setPassword')}
@@ -65,7 +65,7 @@ export function SetPasswordScreen({ navigation }: ScreenProps<'SetPassword'>): R
           errorMessage={
             hasSubmitted && !isValid
               ? t('common.lengthHint', PASSWORD_LENGTH)
-              : (codeRequest.errorMessage ?? formatError(t, saving.error))
+              : (codeRequest.errorMessage ?? formatError(t, saveMutation.error))
           }
         />
       </ScrollBody>

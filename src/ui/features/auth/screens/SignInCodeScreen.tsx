@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppData } from '@data/appData';
-import { useCodeSignIn, useRequestCode } from '@data/queries/session';
+import { useCodeSignIn, useRequestCode, useUserId } from '@data/queries/session';
 import { useServerTime } from '@data/stores/useServerTime';
 import { CODE_RESEND_DELAY_SECONDS, SIGN_IN_CODE_LENGTH } from '@domain/textInput';
 import { SECOND_MS } from '@domain/time';
@@ -24,6 +24,7 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
   const { t } = useTranslation();
   const signIn = useCodeSignIn();
   const finishSignIn = useFinishSignIn();
+  const isSignedIn = useUserId() !== null;
   const [code, setCode] = useState('');
 
   function changeCode(nextCode: string): void {
@@ -55,12 +56,14 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
         <CodeInput code={code} hasError={signIn.isError} onChange={changeCode} />
         <ErrorText message={formatError(t, signIn.error)} />
         <ResendButton email={email} />
-        <Button
-          variant="secondary"
-          label={t(signIn.isPending ? 'common.loading' : 'signIn.usePassword')}
-          isBusy={signIn.isPending}
-          onPress={() => navigation.navigate('SignInPassword', { email, next }, { pop: true })}
-        />
+        {!isSignedIn && (
+          <Button
+            variant="secondary"
+            label={t(signIn.isPending ? 'common.loading' : 'signIn.usePassword')}
+            isBusy={signIn.isPending}
+            onPress={() => navigation.navigate('SignInPassword', { email, next }, { pop: true })}
+          />
+        )}
       </ScrollBody>
     </Screen>
   );

@@ -12,7 +12,7 @@ import { useFinishSignIn } from '../hooks/useFinishSignIn';
 
 export function SignInNameScreen({ route }: ScreenProps<'SignInName'>): ReactNode {
   const { t } = useTranslation();
-  const renaming = useChangeDisplayName();
+  const renameMutation = useChangeDisplayName();
   const finishSignIn = useFinishSignIn();
   const openNextScreen = (): void => finishSignIn(route.params.next);
 
@@ -22,8 +22,8 @@ export function SignInNameScreen({ route }: ScreenProps<'SignInName'>): ReactNod
       fieldLabel={t('account.displayName')}
       submitLabel={t('signIn.continue')}
       length={DISPLAY_NAME_LENGTH}
-      mutation={renaming}
-      onSubmit={name => renaming.mutate(name, { onSuccess: openNextScreen })}
+      mutation={renameMutation}
+      onSubmit={name => renameMutation.mutate(name, { onSuccess: openNextScreen })}
     >
       <FormIntro
         icon="account-edit-outline"

@@ -7,11 +7,11 @@ import { Button } from '@ui/shared/components/Button';
 import { Screen } from '@ui/shared/components/Screen';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
 import { TextButton } from '@ui/shared/components/TextButton';
+import { Typography } from '@ui/shared/components/Typography';
 import { formatError } from '@ui/shared/i18n/formatText';
 import type { ScreenProps } from '@ui/shared/routes';
 
 import { EmailField, PasswordField } from '../components/CredentialFields';
-import { FormIntro } from '../components/FormIntro';
 import { useCodeRequest } from '../hooks/useCodeRequest';
 import { useFinishSignIn } from '../hooks/useFinishSignIn';
 
@@ -42,16 +42,13 @@ export function SignInPasswordScreen({ route }: ScreenProps<'SignInPassword'>): 
 
   return (
     <Screen
+      title={t('signIn.passwordTitle')}
       footer={
         <Button label={t('signIn.title')} isBusy={signIn.isPending} onPress={submitCredentials} />
       }
     >
       <ScrollBody isForm>
-        <FormIntro
-          icon="lock-outline"
-          title={t('signIn.passwordTitle')}
-          message={t('signIn.passwordHint')}
-        />
+        <Typography color="muted">{t('signIn.passwordHint')}</Typography>
         <EmailField
           autoFocus={route.params.email === ''}
           value={emailText}

@@ -17,11 +17,11 @@ import { formatError, joinDetails } from '@ui/shared/i18n/formatText';
 export function InvitationCard({ invitation }: { invitation: ReceivedInvitation }): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const acceptance = useAcceptInvitation(invitation.id);
-  const refusal = useDeclineInvitation(invitation.id);
+  const acceptMutation = useAcceptInvitation(invitation.id);
+  const declineMutation = useDeclineInvitation(invitation.id);
   // The card stays until the refreshed list arrives.
-  const isAccepting = acceptance.isPending || acceptance.isSuccess;
-  const isDeclining = refusal.isPending || refusal.isSuccess;
+  const isAccepting = acceptMutation.isPending || acceptMutation.isSuccess;
+  const isDeclining = declineMutation.isPending || declineMutation.isSuccess;
 
   return (
     <Card>
@@ -39,7 +39,7 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
           </Typography>
         </Column>
       </Row>
-      <ErrorText message={formatError(t, acceptance.error ?? refusal.error)} />
+      <ErrorText message={formatError(t, acceptMutation.error ?? declineMutation.error)} />
       <Row wrap>
         <Button
           isSmall
@@ -48,7 +48,7 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
           label={t('challenge.decline')}
           isDisabled={isOffline || isAccepting}
           isBusy={isDeclining}
-          onPress={refusal.mutate}
+          onPress={declineMutation.mutate}
         />
         <Button
           isSmall
@@ -56,7 +56,7 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
           label={t('challenge.accept')}
           isDisabled={isOffline || isDeclining}
           isBusy={isAccepting}
-          onPress={acceptance.mutate}
+          onPress={acceptMutation.mutate}
         />
       </Row>
       <OfflineNote />

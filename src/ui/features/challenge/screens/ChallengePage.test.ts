@@ -55,7 +55,7 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test.each(['Accept', 'Decline'])('%s answers the invitation', async action => {
+test.each(['Accept', 'Decline'])('tapping %s twice sends one answer', async action => {
   const requestLine = `POST /invites/invitation/${action.toLowerCase()}`;
   const phone = await renderChallenge({ invitations: [INVITATION] }, { [requestLine]: {} });
 

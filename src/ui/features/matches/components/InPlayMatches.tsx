@@ -6,9 +6,9 @@ import type { Match } from '@data/api/generated/types.gen';
 import { usePreference } from '@data/queries/profile';
 import { selectTeamMatches } from '@domain/schedule';
 
-import { useStageAndTimeFormatter } from '../hooks/useStageAndTimeFormatter';
 import { LiveMatchCard } from './LiveMatchCard';
 import { MatchSection } from './MatchSection';
+import { useStageAndTimeFormatter } from '../hooks/useStageAndTimeFormatter';
 
 // The height of one card, and of the header, a banner and one upcoming match together.
 const CARD_HEIGHT = 176;

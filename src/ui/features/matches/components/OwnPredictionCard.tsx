@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import type { Match } from '@data/api/generated/types.gen';
 import { useOwnPrediction } from '@data/queries/predictions';
 import { useUserId } from '@data/queries/session';
-import { useServerTime } from '@data/stores/useServerTime';
-import { areTeamsKnown, formatSpacedScore, isOpen } from '@domain/match';
+import { useIsOpen } from '@data/stores/useServerTime';
+import { areTeamsKnown, formatSpacedScore } from '@domain/match';
 import { Badge } from '@ui/shared/components/Badge';
 import { Button } from '@ui/shared/components/Button';
 import { Card } from '@ui/shared/components/Card';
@@ -20,7 +20,7 @@ export function OwnPredictionCard({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation();
   const isSignedIn = useUserId() !== null;
   const openPrediction = useOpenPrediction(match.id);
-  const canPredict = useServerTime(nowMs => isOpen(match, nowMs));
+  const canPredict = useIsOpen(match);
   const prediction = useOwnPrediction(match.id);
   const stateBadge = usePredictionStateBadge(prediction);
 

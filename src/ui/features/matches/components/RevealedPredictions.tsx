@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Match, MemberPrediction, PartyPredictions } from '@data/api/generated/types.gen';
 import { useMatchPredictionsQuery } from '@data/queries/predictions';
-import { useUserId } from '@data/queries/session';
 import { formatSpacedScore } from '@domain/match';
 import { Avatar } from '@ui/shared/components/Avatar';
 import { Badge } from '@ui/shared/components/Badge';
@@ -16,6 +15,7 @@ import { QueryFallback } from '@ui/shared/components/QueryView';
 import { Section } from '@ui/shared/components/Section';
 import { ListSkeleton } from '@ui/shared/components/Skeleton';
 import { Typography } from '@ui/shared/components/Typography';
+import { usePlayerName } from '@ui/shared/hooks/usePlayerName';
 import { formatEarnedPoints, joinPhrases } from '@ui/shared/i18n/formatText';
 import { buildPointsBadge } from '@ui/shared/matches/badges';
 import { useTheme } from '@ui/shared/theme/useTheme';
@@ -72,8 +72,7 @@ function PartyPredictionList({ parties }: { parties: PartyPredictions[] }): Reac
 function MemberPredictionRow({ member }: { member: MemberPrediction }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isOwnRow = member.userId === useUserId();
-  const name = isOwnRow ? t('common.you') : member.displayName;
+  const { name, isOwnRow } = usePlayerName(member);
   const score = member.homeGoals !== null && formatSpacedScore(member.homeGoals, member.awayGoals);
   const points = member.livePoints ?? member.points;
   const label = joinPhrases(

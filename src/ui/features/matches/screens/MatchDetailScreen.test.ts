@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, pressControl } from '@dev/testing/actions';
+import { advanceTime, getButtonLabels, pressControl } from '@dev/testing/actions';
 import {
   buildFinishedMatch,
   buildGoal,
@@ -11,7 +11,7 @@ import {
   buildTimestamp,
 } from '@dev/testing/builders';
 import { renderApp } from '@dev/testing/renderApp';
-import { respondWithMatches } from '@dev/testing/stubApi';
+import { hangUntilAborted, respondWithMatches } from '@dev/testing/stubApi';
 
 const REVEAL = 'GET /matches/JPN-ESP/predictions';
 
@@ -107,4 +107,22 @@ test('explains a link to an unknown match', async () => {
   await renderApp({ link: 'match/unknown' });
 
   expect(screen.getByText('This match isn’t in the tournament.')).toBeOnTheScreen();
+});
+
+test('does not claim "No prediction" while predictions are loading', async () => {
+  await renderMatch(buildMatch(), { 'GET /predictions': hangUntilAborted });
+
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  expect(screen.queryByText('No prediction')).toBeNull();
+});
+
+test('lists both teams’ earlier results before kickoff', async () => {
+  const results = ['GER-JPN', 'ESP-CRC', 'CAN-MAR'].map(fixture => buildFinishedMatch(fixture));
+
+  await renderMatch(buildMatch(), { 'GET /matches': respondWithMatches(...results, buildMatch()) });
+
+  expect(getButtonLabels(/2–1/)).toEqual([
+    'Germany 2–1 Japan, Today',
+    'Spain 2–1 Costa Rica, Today',
+  ]);
 });

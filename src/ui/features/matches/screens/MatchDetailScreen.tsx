@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { Match } from '@data/api/generated/types.gen';
 import { useUserId } from '@data/queries/session';
 import { useMatchQuery } from '@data/queries/tournament';
-import { areTeamsKnown, hasStarted, isFinished } from '@domain/match';
+import { areTeamsKnown, hasStarted, isFinished, SIDES } from '@domain/match';
 import { Badge } from '@ui/shared/components/Badge';
 import { Column } from '@ui/shared/components/Flex';
 import { Screen } from '@ui/shared/components/Screen';
@@ -16,12 +16,14 @@ import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import { useStatusBadge } from '@ui/shared/matches/badges';
 import { GlowCard } from '@ui/shared/matches/GlowCard';
 import { MatchQueryView } from '@ui/shared/matches/MatchQueryView';
+import { PredictionsLoaded } from '@ui/shared/matches/PredictionsLoaded';
 import { Scoreboard } from '@ui/shared/matches/Scoreboard';
 import type { ScreenProps } from '@ui/shared/routes';
 import { SPACING } from '@ui/shared/theme/metrics';
 
 import { GoalTimeline } from '../components/GoalTimeline';
 import { OwnPredictionCard } from '../components/OwnPredictionCard';
+import { RecentResults } from '../components/RecentResults';
 import { RevealedPredictions } from '../components/RevealedPredictions';
 
 export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>): ReactNode {
@@ -36,7 +38,9 @@ export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>): ReactN
         {match => (
           <>
             <MatchHero match={match} />
-            <OwnPredictionCard match={match} />
+            <PredictionsLoaded>
+              <OwnPredictionCard match={match} />
+            </PredictionsLoaded>
             {match.goals.length > 0 && <GoalTimeline match={match} />}
             {isSignedIn && hasStarted(match) && <RevealedPredictions match={match} />}
             {match.status === 'scheduled' && (
@@ -44,6 +48,8 @@ export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>): ReactN
                 {t(areTeamsKnown(match) ? 'prediction.hidden' : 'batch.emptyHint')}
               </Footnote>
             )}
+            {!hasStarted(match) &&
+              SIDES.map(side => <RecentResults key={side} teamId={match[`${side}TeamId`]} />)}
           </>
         )}
       </MatchQueryView>

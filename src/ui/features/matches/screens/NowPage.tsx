@@ -10,9 +10,9 @@ import { selectNowMatches } from '@domain/schedule';
 import { QueryView } from '@ui/shared/components/QueryView';
 import { HeroSkeleton, MatchListSkeleton } from '@ui/shared/components/Skeleton';
 import { StateView } from '@ui/shared/components/StateView';
+import { useCalendarAction } from '@ui/shared/hooks/useCalendarAction';
 import { joinDetails } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
-import { useAppNavigation } from '@ui/shared/routes';
 
 import { ChampionCard } from '../components/ChampionCard';
 import { ChooseTeamPrompt } from '../components/ChooseTeamPrompt';
@@ -38,7 +38,7 @@ export function NowPage(): ReactNode {
 
 function NowContent({ matches }: { matches: Match[] }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const calendarAction = useCalendarAction();
   const { formatDay, formatStage } = useLocale();
   const favouriteTeamId = usePreference('favouriteTeamId');
   const { inPlay, countdownMatch, upcoming, decidedFinal } = selectNowMatches(
@@ -75,7 +75,7 @@ function NowContent({ matches }: { matches: Match[] }): ReactNode {
           icon="soccer-field"
           title={t('now.emptyTitle')}
           message={t('now.emptyHint')}
-          action={{ label: t('now.openCalendar'), onPress: () => navigation.navigate('Calendar') }}
+          action={calendarAction}
         />
       )}
       {favouriteTeamId === null && matches.length > 0 && <ChooseTeamPrompt />}

@@ -6,12 +6,12 @@ import { useMatchesQuery } from '@data/queries/tournament';
 import { QueryView } from '@ui/shared/components/QueryView';
 import { MatchListSkeleton } from '@ui/shared/components/Skeleton';
 import { StateView } from '@ui/shared/components/StateView';
+import { useCalendarAction } from '@ui/shared/hooks/useCalendarAction';
 import { ResultList } from '@ui/shared/matches/ResultList';
-import { useAppNavigation } from '@ui/shared/routes';
 
 export function ResultsPage(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const calendarAction = useCalendarAction();
   const matchesQuery = useMatchesQuery();
   const { data: predictions = [] } = usePredictionsQuery(allPredictions => allPredictions);
   const emptyState = (
@@ -19,7 +19,7 @@ export function ResultsPage(): ReactNode {
       icon="whistle-outline"
       title={t('results.emptyTitle')}
       message={t('results.emptyHint')}
-      action={{ label: t('now.openCalendar'), onPress: () => navigation.navigate('Calendar') }}
+      action={calendarAction}
     />
   );
 

@@ -44,8 +44,8 @@ export function AddressField({ form }: { form: InvitationForm }): ReactNode {
         onSubmitEditing={form.commitText}
         errorMessage={form.errorMessage}
       />
-      {form.entries.map(({ address, problem }) => (
-        <ErrorText key={address} message={problem} />
+      {form.entries.map(({ address, errorMessage }) => (
+        <ErrorText key={address} message={errorMessage} />
       ))}
     </Column>
   );
@@ -54,7 +54,7 @@ export function AddressField({ form }: { form: InvitationForm }): ReactNode {
 function AddressChip({ entry, onRemove }: { entry: AddressEntry; onRemove(): void }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const color = entry.problem ? 'live' : 'text';
+  const color = entry.errorMessage ? 'live' : 'text';
   return (
     <Touchable
       role="button"
@@ -64,7 +64,10 @@ function AddressChip({ entry, onRemove }: { entry: AddressEntry; onRemove(): voi
     >
       <Row
         gap="xs"
-        style={[styles.chip, { backgroundColor: entry.problem ? colors.liveTint : colors.control }]}
+        style={[
+          styles.chip,
+          { backgroundColor: entry.errorMessage ? colors.liveTint : colors.control },
+        ]}
       >
         <Typography variant="label" color={color} numberOfLines={1}>
           {entry.address}

@@ -20,7 +20,7 @@ import { formatError } from '@ui/shared/i18n/formatText';
 
 export function JoinCodeSection({ party }: { party: Party }): ReactNode {
   const { t } = useTranslation();
-  const creation = useReplaceJoinCode(party.id);
+  const createMutation = useReplaceJoinCode(party.id);
   return (
     <Section title={t('join.code')}>
       <Card>
@@ -31,10 +31,10 @@ export function JoinCodeSection({ party }: { party: Party }): ReactNode {
               variant="secondary"
               icon="ticket-confirmation-outline"
               label={t('join.create')}
-              isBusy={creation.isPending}
-              onPress={creation.mutate}
+              isBusy={createMutation.isPending}
+              onPress={createMutation.mutate}
             />
-            <ErrorText message={formatError(t, creation.error)} />
+            <ErrorText message={formatError(t, createMutation.error)} />
           </>
         ) : (
           <JoinCodeActions party={party} joinCode={party.joinCode} />

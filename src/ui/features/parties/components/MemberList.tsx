@@ -56,13 +56,13 @@ function RemoveMemberButton({
 }): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const removal = useRemoveMember(partyId, member.userId);
+  const removeMutation = useRemoveMember(partyId, member.userId);
   return (
     <ConfirmedAction
       title={t('party.removeTitle', { name: member.displayName })}
       message={t('party.removeHint')}
       confirmLabel={t('party.remove')}
-      mutation={removal}
+      mutation={removeMutation}
     >
       {openDialog => (
         <TextButton

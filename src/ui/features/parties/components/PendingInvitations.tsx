@@ -41,7 +41,7 @@ function PendingInvitationRow({ invitation }: { invitation: Invitation }): React
   const { t } = useTranslation();
   const { isNarrow } = useContentWidth();
   const isOffline = useIsOffline();
-  const revocation = useRevokeInvitation(invitation.id);
+  const revokeMutation = useRevokeInvitation(invitation.id);
   const ageDays = -useLocale().countDaysFromToday(invitation.createdAt);
   return (
     <ListItem
@@ -55,7 +55,7 @@ function PendingInvitationRow({ invitation }: { invitation: Invitation }): React
           title={t('invite.revokeTitle')}
           message={t('invite.revokeHint', { email: invitation.email })}
           confirmLabel={t('invite.revoke')}
-          mutation={revocation}
+          mutation={revokeMutation}
         >
           {openDialog => (
             <TextButton

@@ -13,12 +13,12 @@ import { useShowToast } from '@ui/shared/components/ToastProvider';
 import { formatError } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 
-export type AddressEntry = { address: string; problem: string | undefined };
+export type AddressEntry = { address: string; errorMessage: string | undefined };
 
 export type InvitationForm = {
   entries: AddressEntry[];
   text: string;
-  isEmpty: boolean;
+  canSend: boolean;
   sendableCount: number;
   isSending: boolean;
   errorMessage: string | undefined;
@@ -32,7 +32,7 @@ export function useInvitationForm(partyId: string): InvitationForm {
   const { t } = useTranslation();
   const { language } = useLocale();
   const showToast = useShowToast();
-  const sending = useSendInvitations(partyId);
+  const sendMutation = useSendInvitations(partyId);
   const [addresses, setAddresses] = useState<string[]>([]);
   const [text, setText] = useState('');
   const [rejections, setRejections] = useState<RejectedInvitation[]>([]);
@@ -41,7 +41,7 @@ export function useInvitationForm(partyId: string): InvitationForm {
     return [...new Set([...addresses, ...parseAddressList(listText)])];
   }
 
-  function describeProblem(email: string): string | undefined {
+  function getAddressError(email: string): string | undefined {
     const rejection = rejections.find(item => item.email === email);
     if (rejection) {
       return `${email}: ${t(`errors.${rejection.code}`)}`;
@@ -55,7 +55,7 @@ export function useInvitationForm(partyId: string): InvitationForm {
   }
 
   const sendableAddresses = mergeAddresses(text)
-    .filter(address => !describeProblem(address))
+    .filter(address => !getAddressError(address))
     .slice(0, MAX_INVITATIONS_PER_REQUEST);
 
   function handleResult({ invitations, rejected }: InvitationList): void {
@@ -64,33 +64,35 @@ export function useInvitationForm(partyId: string): InvitationForm {
     );
     setAddresses(current => current.filter(address => !invitedAddresses.includes(address)));
     setRejections(current => [...current, ...rejected]);
-    showToast({
-      icon: 'email-check-outline',
-      title: t('invite.sent', { count: invitations.length }),
-    });
+    if (invitations.length > 0) {
+      showToast({
+        icon: 'email-check-outline',
+        title: t('invite.sent', { count: invitations.length }),
+      });
+    }
   }
 
   return {
-    entries: addresses.map(address => ({ address, problem: describeProblem(address) })),
+    entries: addresses.map(address => ({ address, errorMessage: getAddressError(address) })),
     text,
-    isEmpty: mergeAddresses(text).length === 0,
+    canSend: sendableAddresses.length > 0 || text.trim() !== '',
     sendableCount: sendableAddresses.length,
-    isSending: sending.isPending,
-    errorMessage: formatError(t, sending.error),
+    isSending: sendMutation.isPending,
+    errorMessage: formatError(t, sendMutation.error),
     changeText: nextText =>
       isAddressListComplete(text, nextText) ? addAddresses(nextText) : setText(nextText),
     commitText: () => addAddresses(text),
     removeAddress(removedAddress) {
       setAddresses(addresses.filter(address => address !== removedAddress));
       setRejections(rejections.filter(({ email }) => email !== removedAddress));
-      if (sending.isError) {
-        sending.reset();
+      if (sendMutation.isError) {
+        sendMutation.reset();
       }
     },
     sendInvitations() {
       addAddresses(text);
       if (sendableAddresses.length > 0) {
-        sending.mutate({ emails: sendableAddresses, language }, { onSuccess: handleResult });
+        sendMutation.mutate({ emails: sendableAddresses, language }, { onSuccess: handleResult });
       }
     },
   };

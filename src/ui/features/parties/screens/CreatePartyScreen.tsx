@@ -9,7 +9,7 @@ import type { ScreenProps } from '@ui/shared/routes';
 
 export function CreatePartyScreen({ navigation }: ScreenProps<'CreateParty'>): ReactNode {
   const { t } = useTranslation();
-  const creation = useCreateParty();
+  const createMutation = useCreateParty();
   return (
     <NameForm
       title={t('party.create')}
@@ -17,9 +17,9 @@ export function CreatePartyScreen({ navigation }: ScreenProps<'CreateParty'>): R
       placeholder={t('party.namePlaceholder')}
       submitLabel={t('common.save')}
       length={PARTY_NAME_LENGTH}
-      mutation={creation}
+      mutation={createMutation}
       onSubmit={name =>
-        creation.mutate(name, {
+        createMutation.mutate(name, {
           onSuccess: party => navigation.replace('Invite', { partyId: party.id }),
         })
       }

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { confirmDialog, enterText, getButtonLabels, pressButtons } from '@dev/testing/actions';
 import { buildParty, buildTimestamp } from '@dev/testing/builders';
 import { renderApp } from '@dev/testing/renderApp';
+import { hangUntilAborted, respondWithError } from '@dev/testing/stubApi';
 
 const SEND = 'POST /parties/office/invites';
 const INVITATION = { id: 'invitation', email: 'eva@example.com', createdAt: buildTimestamp(-1440) };
@@ -106,4 +107,29 @@ describe('with a join code', () => {
 
     expect(phone.api.getRequests(requestLine)).toHaveLength(1);
   });
+});
+
+test('gives each address its reason when all are rejected', async () => {
+  const response = jest
+    .fn()
+    .mockImplementationOnce(respondWithError(422, 'already_member'))
+    .mockImplementationOnce(respondWithError(422, 'already_invited'));
+  await renderInvite({ [SEND]: response });
+  await enterText('E-mail addresses', 'daan@example.com, eva@example.com');
+
+  await pressButtons('Send 2 invitations');
+
+  expect(screen.getByText('daan@example.com: Already a member')).toBeOnTheScreen();
+  expect(screen.getByText('eva@example.com: Already invited')).toBeOnTheScreen();
+});
+
+test('shows a new join code without waiting for a refresh', async () => {
+  const phone = await renderInvite({
+    'POST /parties/office/join-code': { joinCode: 'ABCDE23456' },
+  });
+  phone.api.responses['GET /parties/office'] = hangUntilAborted;
+
+  await pressButtons('Create a join code');
+
+  expect(screen.getByText('ABCDE-23456')).toBeOnTheScreen();
 });

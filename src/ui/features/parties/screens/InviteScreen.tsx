@@ -32,10 +32,10 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>): Reac
         partyQuery.data ? t('invite.title', { name: partyQuery.data.name }) : t('invite.action')
       }
       footer={
-        form.isEmpty ? (
-          <Button variant="secondary" label={t('common.done')} onPress={navigation.goBack} />
-        ) : (
+        form.canSend ? (
           <OnlineButton label={sendLabel} isBusy={form.isSending} onPress={form.sendInvitations} />
+        ) : (
+          <Button variant="secondary" label={t('common.done')} onPress={navigation.goBack} />
         )
       }
     >

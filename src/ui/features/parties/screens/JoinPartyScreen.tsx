@@ -21,7 +21,7 @@ export function JoinPartyScreen({ navigation, route }: ScreenProps<'JoinParty'>)
   const [text, setText] = useState(formatJoinCode(linkedCode));
   const [isIncomplete, setIsIncomplete] = useState(false);
   const { mutate: previewParty, ...preview } = usePreviewParty();
-  const joining = useJoinParty();
+  const joinMutation = useJoinParty();
   const code = parseJoinCode(text);
 
   useEffect(() => {
@@ -34,7 +34,7 @@ export function JoinPartyScreen({ navigation, route }: ScreenProps<'JoinParty'>)
     setText(nextText);
     setIsIncomplete(false);
     preview.reset();
-    joining.reset();
+    joinMutation.reset();
   }
 
   function findParty(): void {
@@ -46,7 +46,7 @@ export function JoinPartyScreen({ navigation, route }: ScreenProps<'JoinParty'>)
   }
 
   function joinParty(): void {
-    joining.mutate(code, {
+    joinMutation.mutate(code, {
       onSuccess: party => navigation.replace('Leaderboard', { partyId: party.id }),
     });
   }
@@ -54,7 +54,7 @@ export function JoinPartyScreen({ navigation, route }: ScreenProps<'JoinParty'>)
   const action = preview.data
     ? {
         label: t(preview.data.isMember ? 'join.open' : 'join.confirm'),
-        isBusy: joining.isPending,
+        isBusy: joinMutation.isPending,
         onPress: joinParty,
       }
     : { label: t('join.find'), isBusy: preview.isPending, onPress: findParty };
@@ -77,7 +77,9 @@ export function JoinPartyScreen({ navigation, route }: ScreenProps<'JoinParty'>)
           onChangeText={changeText}
           onSubmitEditing={findParty}
           errorMessage={
-            isIncomplete ? t('join.incomplete') : formatError(t, preview.error ?? joining.error)
+            isIncomplete
+              ? t('join.incomplete')
+              : formatError(t, preview.error ?? joinMutation.error)
           }
         />
       </ScrollBody>

@@ -123,13 +123,13 @@ function PartyRanking({
 function LeavePartyButton({ party, userId }: { party: Party; userId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const removal = useRemoveMember(party.id, userId);
+  const removeMutation = useRemoveMember(party.id, userId);
   return (
     <ConfirmedAction
       title={t('party.leaveTitle', { name: party.name })}
       message={t('party.leaveHint')}
       confirmLabel={t('party.leave')}
-      mutation={removal}
+      mutation={removeMutation}
       onSuccess={() => navigation.popToTop()}
     >
       {openDialog => (

@@ -24,6 +24,7 @@ test('renaming returns to Manage with the new name', async () => {
 
   await pressButtons('Save');
 
+  expect(phone.api.getBodies('PATCH /parties/office')).toEqual([{ name: 'Fourth Floor' }]);
   expect(getButtonLabels(/Rename party/)).toEqual(['Fourth Floor, Rename party']);
 });
 

@@ -21,7 +21,7 @@ export function ManagePartyScreen({ navigation, route }: ScreenProps<'ManagePart
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const partyQuery = usePartyQuery(partyId);
-  const deletion = useDeleteParty(partyId);
+  const deleteMutation = useDeleteParty(partyId);
 
   return (
     <Screen title={t('party.manageTitle')}>
@@ -45,7 +45,7 @@ export function ManagePartyScreen({ navigation, route }: ScreenProps<'ManagePart
                 title={t('party.deleteTitle', { name: party.name })}
                 message={t('party.deleteHint')}
                 confirmLabel={t('party.delete')}
-                mutation={deletion}
+                mutation={deleteMutation}
                 onSuccess={() => navigation.popToTop()}
               >
                 {openDialog => (

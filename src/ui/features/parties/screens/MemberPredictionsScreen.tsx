@@ -10,24 +10,23 @@ import { QueryView } from '@ui/shared/components/QueryView';
 import { Screen } from '@ui/shared/components/Screen';
 import { MatchListSkeleton } from '@ui/shared/components/Skeleton';
 import { StateView } from '@ui/shared/components/StateView';
+import { useCalendarAction } from '@ui/shared/hooks/useCalendarAction';
 import { buildScoredPredictionBadge } from '@ui/shared/matches/badges';
 import { ResultList } from '@ui/shared/matches/ResultList';
 import type { ScreenProps } from '@ui/shared/routes';
 
-export function MemberPredictionsScreen({
-  navigation,
-  route,
-}: ScreenProps<'MemberPredictions'>): ReactNode {
+export function MemberPredictionsScreen({ route }: ScreenProps<'MemberPredictions'>): ReactNode {
   const { partyId, userId, displayName } = route.params;
   const { t } = useTranslation();
   const { data: matches = [] } = useMatchesQuery();
   const predictionsQuery = useMemberPredictionsQuery(partyId, userId);
+  const calendarAction = useCalendarAction();
   const emptyState = (
     <StateView
       icon="whistle-outline"
       title={t('results.emptyTitle')}
       message={t('leaderboard.memberEmptyHint')}
-      action={{ label: t('now.openCalendar'), onPress: () => navigation.navigate('Calendar') }}
+      action={calendarAction}
     />
   );
 

@@ -8,7 +8,7 @@ import type { ScreenProps } from '@ui/shared/routes';
 
 export function RenamePartyScreen({ navigation, route }: ScreenProps<'RenameParty'>): ReactNode {
   const { t } = useTranslation();
-  const renaming = useRenameParty(route.params.partyId);
+  const renameMutation = useRenameParty(route.params.partyId);
   return (
     <NameForm
       title={t('party.rename')}
@@ -16,8 +16,8 @@ export function RenamePartyScreen({ navigation, route }: ScreenProps<'RenamePart
       submitLabel={t('common.save')}
       initialName={route.params.name}
       length={PARTY_NAME_LENGTH}
-      mutation={renaming}
-      onSubmit={name => renaming.mutate(name, { onSuccess: () => navigation.goBack() })}
+      mutation={renameMutation}
+      onSubmit={name => renameMutation.mutate(name, { onSuccess: () => navigation.goBack() })}
     />
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Match } from '@data/api/generated/types.gen';
 import { StateView } from '@ui/shared/components/StateView';
+import { useCalendarAction } from '@ui/shared/hooks/useCalendarAction';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import { MatchDayList } from '@ui/shared/matches/MatchDayList';
 import { SPACING } from '@ui/shared/theme/metrics';
@@ -18,10 +19,13 @@ export const BatchList = memo(function BatchList({
 }: BatchListProps): ReactNode {
   const { t } = useTranslation();
   const { formatDay } = useLocale();
-  const action = onShowPredicted && {
-    label: t('batch.showPredicted'),
-    onPress: () => onShowPredicted(true),
-  };
+  const calendarAction = useCalendarAction();
+  const action = onShowPredicted
+    ? {
+        label: t('batch.showPredicted'),
+        onPress: () => onShowPredicted(true),
+      }
+    : calendarAction;
   return (
     <MatchDayList
       matches={matches}

@@ -1,9 +1,11 @@
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Match } from '@data/api/generated/types.gen';
 import { useAppData } from '@data/appData';
 import { useOwnPrediction } from '@data/queries/predictions';
+import { useIsOpen } from '@data/stores/useServerTime';
 import { SIDES } from '@domain/match';
 import { SECOND_MS } from '@domain/time';
 import { Badge } from '@ui/shared/components/Badge';
@@ -24,6 +26,8 @@ const AUTOSAVE_DELAY_MS = SECOND_MS;
 /** Holds no state: each tap is persisted in the queue, which delays the request. */
 export const BatchRow = memo(function BatchRow({ match }: { match: Match }): ReactNode {
   const { formatStage, formatTime } = useLocale();
+  const { t } = useTranslation();
+  const canPredict = useIsOpen(match);
   const { predictionQueue } = useAppData();
   const prediction = useOwnPrediction(match.id);
   const stateBadge = usePredictionStateBadge(prediction);
@@ -34,13 +38,18 @@ export const BatchRow = memo(function BatchRow({ match }: { match: Match }): Rea
         <Typography variant="caption" color="muted">
           {joinDetails(formatStage(match), formatTime(match.kickoffUtc))}
         </Typography>
-        {stateBadge && <Badge {...stateBadge} />}
+        {canPredict ? (
+          stateBadge && <Badge {...stateBadge} />
+        ) : (
+          <Badge icon="lock-outline" label={t('prediction.closed')} />
+        )}
       </Row>
       {SIDES.map(side => (
         <Row key={side}>
           <Flag teamId={match[`${side}TeamId`]} size="sm" />
           <TeamName teamId={match[`${side}TeamId`]} maxWordLength={11} variant="strong" fill />
           <GoalStepper
+            isDisabled={!canPredict}
             match={match}
             side={side}
             score={prediction}

@@ -23,11 +23,14 @@ export function DiscardedEditNotice(): ReactNode {
     return null;
   }
 
-  const message = t('prediction.discarded', {
-    score: formatScore(edit.homeGoals, edit.awayGoals),
-    home: getTeamName(match?.homeTeamId ?? null),
-    away: getTeamName(match?.awayTeamId ?? null),
-  });
+  const score = formatScore(edit.homeGoals, edit.awayGoals);
+  const message = match
+    ? t(match.status === 'cancelled' ? 'prediction.discardedCancelled' : 'prediction.discarded', {
+        score,
+        home: getTeamName(match.homeTeamId),
+        away: getTeamName(match.awayTeamId),
+      })
+    : t('prediction.discardedUnknown', { score });
   return (
     <Notice
       icon="lock-outline"

@@ -54,12 +54,12 @@ export function GoalStepper({
   side,
   score,
   onChange,
-  isLarge,
-}: ScoreInputProps & { side: Side; isLarge?: boolean }): ReactNode {
+  ...stepperProps
+}: ScoreInputProps & { side: Side; isLarge?: boolean; isDisabled?: boolean }): ReactNode {
   const { getTeamName } = useLocale();
   return (
     <Stepper
-      isLarge={isLarge}
+      {...stepperProps}
       label={getTeamName(match[`${side}TeamId`])}
       value={score?.[`${side}Goals`]}
       max={MAX_GOALS}

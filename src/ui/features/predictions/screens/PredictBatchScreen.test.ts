@@ -78,3 +78,11 @@ test('going to the background saves at once', async () => {
 
   expect(phone.api.getRequests(SAVE)).toHaveLength(1);
 });
+
+test('a row stays in place, disabled, when its match starts', async () => {
+  phone.api.responses['GET /matches'] = respondWithMatches(buildLiveMatch(), buildMatch('KOR-POR'));
+
+  await advanceTime(10_000);
+
+  expect(screen.getByRole('adjustable', { name: 'Japan' })).toBeDisabled();
+});

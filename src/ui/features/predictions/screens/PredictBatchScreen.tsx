@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Match } from '@data/api/generated/types.gen';
+import { useAppData } from '@data/appData';
 import { usePredictedMatchIdsQuery } from '@data/queries/predictions';
 import { useMatchesQuery } from '@data/queries/tournament';
-import { useScheduleTime } from '@data/stores/useServerTime';
 import { isOpen } from '@domain/match';
 import { Column, Row } from '@ui/shared/components/Flex';
 import { ProgressBar } from '@ui/shared/components/ProgressBar';
@@ -40,21 +40,25 @@ type BatchEditorProps = { matches: Match[]; predictedIds: string[] };
 
 function BatchEditor({ matches, predictedIds }: BatchEditorProps): ReactNode {
   const { t } = useTranslation();
-  const nowMs = useScheduleTime(matches);
-  // A row that is saved now stays in the list until the screen is opened again.
+  // A row that is saved or closes stays in the list, so that no other row moves under a tap.
+  const [openedAtMs] = useState(useAppData().clock.getNowMs);
   const [initiallyPredictedIds] = useState(predictedIds);
+  const [initiallyOpenIds] = useState(() =>
+    matches.filter(match => isOpen(match, openedAtMs)).map(match => match.id),
+  );
   const [showsPredicted, setShowsPredicted] = useState(false);
 
   const listedMatches = useMemo(
     () =>
       matches.filter(
         match =>
-          isOpen(match, nowMs) && (showsPredicted || !initiallyPredictedIds.includes(match.id)),
+          (isOpen(match, openedAtMs) || initiallyOpenIds.includes(match.id)) &&
+          (showsPredicted || !initiallyPredictedIds.includes(match.id)),
       ),
-    [initiallyPredictedIds, matches, nowMs, showsPredicted],
+    [initiallyOpenIds, initiallyPredictedIds, matches, openedAtMs, showsPredicted],
   );
   const doneCount = listedMatches.filter(match => predictedIds.includes(match.id)).length;
-  const hasOpenMatches = matches.some(match => isOpen(match, nowMs));
+  const hasOpenMatches = matches.some(match => isOpen(match, openedAtMs));
 
   return (
     <>

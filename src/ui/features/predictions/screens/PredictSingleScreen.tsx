@@ -11,6 +11,7 @@ import { Screen } from '@ui/shared/components/Screen';
 import { Footnote } from '@ui/shared/components/Section';
 import { useShowToast } from '@ui/shared/components/ToastProvider';
 import { MatchQueryView } from '@ui/shared/matches/MatchQueryView';
+import { PredictionsLoaded } from '@ui/shared/matches/PredictionsLoaded';
 import type { ScreenProps } from '@ui/shared/routes';
 
 import { QuickScores } from '../components/QuickScores';
@@ -58,10 +59,10 @@ export function PredictSingleScreen({
     >
       <MatchQueryView query={matchQuery}>
         {match => (
-          <>
+          <PredictionsLoaded>
             <ScoreEditor match={match} score={score} onChange={setDraftScore} />
             <QuickScores match={match} score={score} onChange={setDraftScore} />
-          </>
+          </PredictionsLoaded>
         )}
       </MatchQueryView>
     </Screen>

@@ -53,7 +53,7 @@ function DeleteAccountItem(): ReactNode {
   const showToast = useShowToast();
   const isOffline = useIsOffline();
   const challengeQuery = useChallengeQuery();
-  const deletion = useDeleteAccount(() =>
+  const deleteMutation = useDeleteAccount(() =>
     showToast({ icon: 'check-circle-outline', title: t('account.deleted') }),
   );
   const { data: challenge } = challengeQuery;
@@ -71,7 +71,7 @@ function DeleteAccountItem(): ReactNode {
       }
       confirmLabel={t('account.delete')}
       isConfirmDisabled={!challenge}
-      mutation={deletion}
+      mutation={deleteMutation}
     >
       {openDialog => (
         <ListItem

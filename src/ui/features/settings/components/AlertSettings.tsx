@@ -6,7 +6,6 @@ import type { AlertScope } from '@data/api/generated/types.gen';
 import { useAppData } from '@data/appData';
 import { useNotificationPermission } from '@data/queries/notificationPermission';
 import { useChangePreferences, usePreference } from '@data/queries/profile';
-import type { Preferences } from '@domain/preferences';
 import { Banner } from '@ui/shared/components/Banner';
 import { ListCard } from '@ui/shared/components/Card';
 import { Chip } from '@ui/shared/components/Chip';
@@ -30,14 +29,6 @@ export function AlertSettings(): ReactNode {
   const { t } = useTranslation();
   const selectedScope = usePreference('alertScope');
   const changePreferences = useChangePreferences();
-  const { requestPermission } = useNotificationPermission();
-
-  function changeAlertSetting(changes: Partial<Preferences>, isSwitchedOn: boolean): void {
-    changePreferences(changes);
-    if (isSwitchedOn) {
-      void requestPermission();
-    }
-  }
 
   return (
     <Section title={t('alerts.title')}>
@@ -50,35 +41,32 @@ export function AlertSettings(): ReactNode {
                 key={scope}
                 label={t(`alerts.${scope}`)}
                 isSelected={scope === selectedScope}
-                onPress={() => changeAlertSetting({ alertScope: scope }, scope !== 'off')}
+                onPress={() => changePreferences({ alertScope: scope })}
               />
             ))}
           </Row>
         </Column>
         {selectedScope !== 'off' &&
-          ALERT_TYPES.map(alertType => (
-            <AlertTypeRow
-              key={alertType.name}
-              alertType={alertType}
-              onChange={isOn => changeAlertSetting({ [alertType.name]: isOn }, isOn)}
-            />
-          ))}
+          ALERT_TYPES.map(alertType => <AlertTypeRow key={alertType.name} alertType={alertType} />)}
       </ListCard>
       {selectedScope !== 'off' && <Footnote>{t('alerts.limit')}</Footnote>}
     </Section>
   );
 }
 
-type AlertTypeRowProps = { alertType: (typeof ALERT_TYPES)[number]; onChange(isOn: boolean): void };
+type AlertTypeRowProps = { alertType: (typeof ALERT_TYPES)[number] };
 
-function AlertTypeRow({
-  alertType: { name, labelKey, icon },
-  onChange,
-}: AlertTypeRowProps): ReactNode {
+function AlertTypeRow({ alertType: { name, labelKey, icon } }: AlertTypeRowProps): ReactNode {
   const { t } = useTranslation();
   const isOn = usePreference(name);
+  const changePreferences = useChangePreferences();
   return (
-    <SwitchRow label={t(labelKey)} isOn={isOn} onChange={onChange} style={LIST_ITEM_STYLE}>
+    <SwitchRow
+      label={t(labelKey)}
+      isOn={isOn}
+      onChange={value => changePreferences({ [name]: value })}
+      style={LIST_ITEM_STYLE}
+    >
       <Icon name={icon} />
       <Typography fill>{t(labelKey)}</Typography>
     </SwitchRow>

@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Team } from '@data/api/generated/types.gen';
-import { useNotificationPermission } from '@data/queries/notificationPermission';
 import { useChangePreferences, usePreference } from '@data/queries/profile';
 import { useTeamsQuery } from '@data/queries/tournament';
 import { containsSearchText } from '@domain/textInput';
@@ -85,15 +84,10 @@ function TeamChoices({
   const navigation = useAppNavigation();
   const { getTeamName } = useLocale();
   const favouriteTeamId = usePreference('favouriteTeamId');
-  const alertScope = usePreference('alertScope');
   const changePreferences = useChangePreferences();
-  const { requestPermission } = useNotificationPermission();
 
   function chooseTeam(teamId: string | null): void {
     changePreferences({ favouriteTeamId: teamId });
-    if (teamId !== null && alertScope !== 'off') {
-      void requestPermission();
-    }
     navigation.goBack();
   }
 

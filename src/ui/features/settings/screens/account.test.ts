@@ -46,9 +46,11 @@ test('saves the typed password after a code renews an old sign-in', async () => 
   await submitPassword('correct horse');
   await pressButtons('Send code');
   await enterText('Sign-in code', '123456');
+  phone.api.responses['PUT /me/password'] = {};
 
   await pressButtons('Save');
 
+  expect(screen.getByText('Password saved')).toBeOnTheScreen();
   expect(phone.api.getRequests('PUT /me/password').at(-1)).toMatchObject({
     authorization: 'Bearer robin-access-2',
     body: { password: 'correct horse' },

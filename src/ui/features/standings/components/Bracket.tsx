@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { Path, Svg } from 'react-native-svg';
 
 import type { Match } from '@data/api/generated/types.gen';
 import { type BracketRound, buildBracketRounds } from '@domain/bracket';
@@ -16,8 +15,8 @@ import { MatchRow } from '@ui/shared/matches/MatchRow';
 import { SPACING, TRANSITION_MS } from '@ui/shared/theme/metrics';
 import { useTheme } from '@ui/shared/theme/useTheme';
 
-import { BRACKET_COLUMN_GAP, computeBracketLayout } from '../bracketLayout';
 import { BracketMatchCard } from './BracketMatchCard';
+import { BRACKET_COLUMN_GAP, type BracketConnector, computeBracketLayout } from '../bracketLayout';
 
 const CARD_HEIGHT = 96;
 const MIN_CARD_WIDTH = 160;
@@ -54,12 +53,11 @@ export function Bracket({
 
 function RoundScroller({ rounds }: { rounds: BracketRound[] }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
   const visibleWidth = useSafeAreaFrame().width - SPACING.lg - OVERFLOW_WIDTH;
   const cardWidth = Math.max(MIN_CARD_WIDTH, visibleWidth / 2 - BRACKET_COLUMN_GAP);
   const columnWidth = cardWidth + BRACKET_COLUMN_GAP;
-  const { cards, connectorPath, width, height } = computeBracketLayout(
+  const { cards, connectors, width, height } = computeBracketLayout(
     rounds,
     Math.min(firstVisibleIndex, rounds.length - 1),
     { cardWidth, cardHeight: CARD_HEIGHT },
@@ -86,16 +84,9 @@ function RoundScroller({ rounds }: { rounds: BracketRound[] }): ReactNode {
           ))}
         </Row>
         <View style={[styles.diagram, { width, height }]}>
-          <Svg width={width} height={height}>
-            <Path
-              d={connectorPath}
-              stroke={colors.muted}
-              strokeOpacity={0.5}
-              strokeWidth={1.5}
-              strokeLinejoin="round"
-              fill="none"
-            />
-          </Svg>
+          {connectors.map(connector => (
+            <Connector key={connector.matchId} {...connector} />
+          ))}
           {cards.map(({ match, left, top }) => (
             <Animated.View
               key={match.id}
@@ -111,10 +102,38 @@ function RoundScroller({ rounds }: { rounds: BracketRound[] }): ReactNode {
   );
 }
 
+function Connector({ left, startY, endY }: BracketConnector): ReactNode {
+  const { connector: borderColor } = useTheme().colors;
+  const elbowPosition = { left, top: Math.min(startY, endY), height: Math.abs(endY - startY) };
+  return (
+    <>
+      <View
+        style={[
+          styles.line,
+          startY < endY ? styles.downElbow : styles.upElbow,
+          elbowPosition,
+          { borderColor },
+        ]}
+      />
+      <View
+        style={[
+          styles.line,
+          styles.straight,
+          { left: left + BRACKET_COLUMN_GAP / 2, top: endY, borderColor },
+        ]}
+      />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -SPACING.lg },
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
   titles: { gap: BRACKET_COLUMN_GAP },
+  line: { position: 'absolute', width: BRACKET_COLUMN_GAP / 2 },
+  straight: { borderTopWidth: 1 },
+  downElbow: { borderTopWidth: 1, borderRightWidth: 1, borderTopRightRadius: SPACING.sm },
+  upElbow: { borderBottomWidth: 1, borderRightWidth: 1, borderBottomRightRadius: SPACING.sm },
   diagram: { overflow: 'hidden' },
   card: { position: 'absolute', height: CARD_HEIGHT },
 });
