@@ -187,3 +187,13 @@ test('a banner does not push the bottom of a page off the screen', async ({ serv
 
   await expect(getButton(page, 'Play the horn')).toBeInViewport(FULLY_VISIBLE);
 });
+
+test('on a desktop the preview lays the app out at phone width', async ({ server, openApp }) => {
+  await server.start(buildMatchDay());
+
+  const page = await openApp({ viewport: { width: 1280, height: 920 }, isMobile: false });
+
+  await expect
+    .poll(() => getButton(page, /^Japan 2–1/).boundingBox())
+    .toMatchObject({ x: 461, width: 358 });
+});

@@ -43,3 +43,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse(NOW), doNotFake: ['nextTick', 'queueMicrotask'] });
   resetAppState();
 });
+
+const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
+
+afterEach(() => expect(consoleSpies.flatMap(spy => spy.mock.calls)).toEqual([]));

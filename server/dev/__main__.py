@@ -2,6 +2,7 @@
 
 import asyncio
 import json
+import logging
 from datetime import datetime, timedelta
 from pathlib import Path
 from typing import Annotated
@@ -34,6 +35,7 @@ commands = typer.Typer(no_args_is_help=True, add_completion=False, pretty_except
 @commands.command("prepare")
 def prepare_dev_database() -> None:
     """Create, migrate and seed the dev database, keeping existing data."""
+    logging.disable(logging.INFO)
     asyncio.run(prepare_database(SETTINGS))
 
 
@@ -47,7 +49,9 @@ def serve_replay() -> None:
 @commands.command("reset")
 def reset_dev_database() -> None:
     """Restart the replay with fresh sample data."""
+    logging.disable(logging.INFO)
     asyncio.run(prepare_database(SETTINGS, should_reset=True))
+    typer.echo("The replay has restarted with fresh sample data.")
 
 
 @commands.command("advance")

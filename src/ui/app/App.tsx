@@ -12,6 +12,7 @@ import { useAlerts } from '@ui/features/alerts/hooks/useAlerts';
 import { usePermissionPrompt } from '@ui/features/alerts/hooks/usePermissionPrompt';
 import { DiscardedEditNotice } from '@ui/features/predictions/components/DiscardedEditNotice';
 import { usePreferenceSynchronization } from '@ui/features/settings/hooks/usePreferenceSynchronization';
+import { AppSizeProvider } from '@ui/shared/components/AppSizeProvider';
 import { ToastProvider } from '@ui/shared/components/ToastProvider';
 import { LocaleProvider } from '@ui/shared/i18n/LocaleProvider';
 import { FONT_FILES } from '@ui/shared/theme/typography';
@@ -31,23 +32,29 @@ export function App({ services }: { services: AppServices }): ReactNode {
     <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        {appData && canRenderText && (
-          <AppDataContext value={appData}>
-            <QueryClientProvider client={appData.queryClient}>
-              <LocaleProvider>
-                <ErrorBoundary>
-                  <BackgroundTasks />
-                  <ToastProvider>
-                    <RootStack />
-                    <DiscardedEditNotice />
-                  </ToastProvider>
-                </ErrorBoundary>
-              </LocaleProvider>
-            </QueryClientProvider>
-          </AppDataContext>
-        )}
+        <AppSizeProvider>
+          {appData && canRenderText && <LoadedApp appData={appData} />}
+        </AppSizeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+function LoadedApp({ appData }: { appData: AppData }): ReactNode {
+  return (
+    <AppDataContext value={appData}>
+      <QueryClientProvider client={appData.queryClient}>
+        <LocaleProvider>
+          <ErrorBoundary>
+            <BackgroundTasks />
+            <ToastProvider>
+              <RootStack />
+              <DiscardedEditNotice />
+            </ToastProvider>
+          </ErrorBoundary>
+        </LocaleProvider>
+      </QueryClientProvider>
+    </AppDataContext>
   );
 }
 

@@ -3,10 +3,8 @@ import { buildMatch } from '@dev/testing/builders';
 import { renderApp } from '@dev/testing/renderApp';
 import { respondWithMatches } from '@dev/testing/stubApi';
 
-afterEach(() => console.error.mockRestore());
-
 test('replaces a crashed screen with a retry', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  console.error.mockImplementation(() => {});
   const malformedMatch = buildMatch('JPN-ESP', { goals: null });
 
   await renderApp({
@@ -14,5 +12,6 @@ test('replaces a crashed screen with a retry', async () => {
     responses: { 'GET /matches': respondWithMatches(malformedMatch) },
   });
 
+  console.error.mockClear();
   expect(getButtonLabels(/./)).toEqual(['Try again']);
 });

@@ -7,12 +7,12 @@ import {
   type CarouselPanGesture,
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { ChallengePage } from '@ui/features/challenge/screens/ChallengePage';
 import { NowPage } from '@ui/features/matches/screens/NowPage';
 import { ResultsPage } from '@ui/features/matches/screens/ResultsPage';
+import { useAppSize } from '@ui/shared/components/AppSizeProvider';
 import { ConnectionBanner } from '@ui/shared/components/ConnectionBanner';
 import { TRANSITION_MS } from '@ui/shared/theme/metrics';
 
@@ -29,7 +29,7 @@ export function HomePager(): ReactNode {
   // Without a height in its style, the carousel keeps its first one when a banner appears.
   const [height, setHeight] = useState<number>();
   const isFocused = useIsFocused();
-  const { width } = useSafeAreaFrame();
+  const { width } = useAppSize();
 
   const configureGesture = useCallback(
     (gesture: CarouselPanGesture) => {
@@ -70,7 +70,7 @@ export function HomePager(): ReactNode {
           scrollOffsetValue={scrollOffset}
           onConfigurePanGesture={configureGesture}
           onSnapToItem={setPageIndex}
-          style={[StyleSheet.absoluteFill, { height }]}
+          style={[StyleSheet.absoluteFill, { width, height }]}
           renderItem={({ item: pageName, index }) => (
             <View style={styles.fill}>
               {pageName === 'now' && <NowPage />}

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { useAppSize } from '@ui/shared/components/AppSizeProvider';
 
 const COMPACT_WIDTH = 380;
 const NARROW_WIDTH = 350;
@@ -9,7 +10,7 @@ type Breakpoints = { isCompact: boolean; isNarrow: boolean; isVeryNarrow: boolea
 
 /** Compares the screen's width, divided by the system's text scale, with the breakpoints. */
 export function useContentWidth(): Breakpoints {
-  const scaledWidth = useSafeAreaFrame().width / useWindowDimensions().fontScale;
+  const scaledWidth = useAppSize().width / useWindowDimensions().fontScale;
   return {
     isCompact: scaledWidth < COMPACT_WIDTH,
     isNarrow: scaledWidth < NARROW_WIDTH,

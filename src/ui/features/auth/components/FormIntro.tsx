@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useAppSize } from '@ui/shared/components/AppSizeProvider';
 import { Column } from '@ui/shared/components/Flex';
 import { Icon, type IconName } from '@ui/shared/components/Icon';
 import { Tile } from '@ui/shared/components/Tile';
@@ -14,7 +14,7 @@ type FormIntroProps = { icon: IconName; title: string; message: string };
 
 export function FormIntro({ icon, title, message }: FormIntroProps): ReactNode {
   // On a small screen the keyboard leaves no room for the icon above the field.
-  const isShort = useSafeAreaFrame().height < MIN_HEIGHT_WITH_ICON;
+  const isShort = useAppSize().height < MIN_HEIGHT_WITH_ICON;
   return (
     <>
       {!isShort && (

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Match } from '@data/api/generated/types.gen';
 import { usePreference } from '@data/queries/profile';
 import { selectTeamMatches } from '@domain/schedule';
+import { useAppSize } from '@ui/shared/components/AppSizeProvider';
 
 import { LiveMatchCard } from './LiveMatchCard';
 import { MatchSection } from './MatchSection';
@@ -18,7 +18,7 @@ const RESERVED_HEIGHT = 310;
 export function InPlayMatches({ matches }: { matches: Match[] }): ReactNode {
   const { t } = useTranslation();
   const formatCaption = useStageAndTimeFormatter();
-  const { height } = useSafeAreaFrame();
+  const { height } = useAppSize();
   const favouriteMatches = selectTeamMatches(matches, usePreference('favouriteTeamId'));
   const orderedMatches = [...new Set([...favouriteMatches, ...matches])];
 

@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Match } from '@data/api/generated/types.gen';
 import { type BracketRound, buildBracketRounds } from '@domain/bracket';
+import { useAppSize } from '@ui/shared/components/AppSizeProvider';
 import { ListCard } from '@ui/shared/components/Card';
 import { Column, Row } from '@ui/shared/components/Flex';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
@@ -54,7 +54,7 @@ export function Bracket({
 function RoundScroller({ rounds }: { rounds: BracketRound[] }): ReactNode {
   const { t } = useTranslation();
   const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
-  const visibleWidth = useSafeAreaFrame().width - SPACING.lg - OVERFLOW_WIDTH;
+  const visibleWidth = useAppSize().width - SPACING.lg - OVERFLOW_WIDTH;
   const cardWidth = Math.max(MIN_CARD_WIDTH, visibleWidth / 2 - BRACKET_COLUMN_GAP);
   const columnWidth = cardWidth + BRACKET_COLUMN_GAP;
   const { cards, connectors, width, height } = computeBracketLayout(
