@@ -3,6 +3,12 @@ import { confirmDialog, getButton, openTab, pressButtons } from '../support/acti
 import { buildFeed, buildGoal, buildLiveMatch, buildMatch } from '../support/feeds';
 
 const API_URL_PATTERN = 'http://localhost:8000/**';
+const PRIVATE_URL_PATTERN = /:8000\/(me|parties|.*predictions)/;
+const REQUEST_HANDLERS = {
+  empty: route => route.continue(),
+  loading: () => {},
+  error: route => route.abort(),
+};
 const FIRST_START_LINKS = {
   now: '/',
   calendar: '/calendar',
@@ -14,13 +20,8 @@ defineScreenshots('without data', async ({ server, openPhone, takeScreenshot, te
   await server.start(buildFeed());
   const page = await openPhone();
   await page.addInitScript(() => localStorage.clear());
-  const handlers = {
-    empty: route => route.continue(),
-    loading: () => {},
-    error: route => route.abort(),
-  };
 
-  for (const [state, handleRequest] of Object.entries(handlers)) {
+  for (const [state, handleRequest] of Object.entries(REQUEST_HANDLERS)) {
     await page.route(API_URL_PATTERN, handleRequest);
     for (const [screenName, link] of Object.entries(FIRST_START_LINKS)) {
       await page.goto(link);
@@ -78,4 +79,32 @@ defineScreenshots('disruptions', async ({ server, openPhone, takeScreenshot, tex
   await page.context().setOffline(false);
   await page.getByText(text.prediction.closed).waitFor();
   await takeScreenshot('discarded-edit-notice');
+});
+
+defineScreenshots('without private data', async ({ server, openPhone, takeScreenshot, text }) => {
+  await server.start(buildFeed(buildLiveMatch('JPN-ESP', 2, 1)));
+  const tokens = await server.signIn('Robin');
+  const party = await server.createParty('Family', [tokens]);
+  const page = await openPhone({ tokens });
+  await page.addInitScript(() => localStorage.removeItem('fanfare.cache'));
+
+  for (const state of ['loading', 'error']) {
+    const options = { isLoading: state === 'loading' };
+    await page.route(PRIVATE_URL_PATTERN, REQUEST_HANDLERS[state]);
+    await page.goto('/');
+    await openTab(page, text.home.challenge);
+    await takeScreenshot(`challenge-${state}`, options);
+    await pressButtons(page, text.menu.title, text.account.title);
+    await takeScreenshot(`account-${state}`, options);
+    await page.goto('/predict');
+    await takeScreenshot(`predict-batch-${state}`, options);
+    await page.goto(`/party/${party.id}`);
+    await takeScreenshot(`leaderboard-${state}`, options);
+    await page.goto(`/match/${await server.getMatchId('JPN-ESP')}`);
+    await takeScreenshot(`match-predictions-${state}`, options);
+  }
+  await page.unrouteAll();
+  await server.callApi(`DELETE /parties/${party.id}`, tokens);
+  await page.goto(`/party/${party.id}`);
+  await takeScreenshot('leaderboard-deleted');
 });

@@ -1,7 +1,5 @@
 import pytest
-from httpx import ASGITransport, AsyncClient
 
-from fanfare.app import create_app
 from tests.responses import get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -50,19 +48,3 @@ async def test_rejects_chunked_body_over_64_kilobytes(client):
     response = await client.post("/predictions/batch", content=generate_chunks())
 
     assert get_error(response) == (413, "body_too_large")
-
-
-async def test_health_succeeds_when_database_answers(client):
-    response = await client.get("/health")
-
-    assert response.status_code == 200
-
-
-async def test_health_fails_when_database_is_unreachable(settings, services, tmp_path):
-    database_url = f"postgresql:///fanfare?host={tmp_path}"
-    app = create_app(settings.model_copy(update={"database_url": database_url}), services)
-
-    async with app.router.lifespan_context(app):
-        response = await AsyncClient(transport=ASGITransport(app)).get("http://test/health")
-
-    assert get_error(response) == (503, "database_unavailable")

@@ -18,6 +18,8 @@ from fanfare.core.schemas import OutputSchema
 
 logger = logging.getLogger(__name__)
 
+# Connection exception, insufficient resources, and a server that is starting or stopping.
+UNAVAILABLE_SQLSTATE_CLASSES = ("08", "53", "57")
 # Raised when an account or party is deleted while another request writes to it.
 CONCURRENT_UPDATE_SQLSTATES = {
     asyncpg.ForeignKeyViolationError.sqlstate,
@@ -82,9 +84,10 @@ async def handle_connection_error(_request: Request, error: Exception) -> JSONRe
 
 
 async def handle_statement_error(request: Request, error: DBAPIError) -> JSONResponse:
-    if error.connection_invalidated:
+    sqlstate = getattr(error.orig, "sqlstate", None) or ""
+    if error.connection_invalidated or sqlstate.startswith(UNAVAILABLE_SQLSTATE_CLASSES):
         return await handle_connection_error(request, error)
-    if getattr(error.orig, "sqlstate", None) in CONCURRENT_UPDATE_SQLSTATES:
+    if sqlstate in CONCURRENT_UPDATE_SQLSTATES:
         message = "The request conflicted with a concurrent update and can be repeated"
         return build_error_response(503, ErrorCode.CONCURRENT_UPDATE, message)
     raise error

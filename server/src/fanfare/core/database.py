@@ -20,13 +20,7 @@ SERVER_SETTINGS = {
     "idle_in_transaction_session_timeout": "15s",
 }
 
-CONNECTION_ERRORS = (
-    OSError,
-    PoolTimeoutError,
-    asyncpg.OperatorInterventionError,
-    asyncpg.PostgresConnectionError,
-    asyncpg.TooManyConnectionsError,
-)
+CONNECTION_ERRORS = (OSError, PoolTimeoutError)
 DATABASE_ERRORS = (*CONNECTION_ERRORS, DBAPIError, asyncpg.PostgresError)
 
 SessionFactory = async_sessionmaker[AsyncSession]

@@ -109,6 +109,6 @@ const styles = StyleSheet.create({
   row: { minHeight: 56, paddingHorizontal: SPACING.lg },
   header: { minHeight: 36 },
   rank: { minWidth: 20, flexShrink: 0 },
-  hits: { minWidth: 46 },
+  hits: { minWidth: 48, paddingHorizontal: 2 },
   points: { minWidth: 34 },
 });
