@@ -56,10 +56,12 @@ test('acceptance 6: Save after kickoff answers "Predictions closed"', async ({
   server,
   openApp,
 }) => {
-  await server.start(buildFeed(buildMatch('JPN-ESP', 1)));
+  await server.start(buildFeed(buildMatch('JPN-ESP', MINUTES_UNTIL_KICKOFF)));
   const tokens = await server.signIn('Robin');
   const page = await openApp({ tokens });
   await pressButtons(page, /^Japan against Spain/, 'Predict this match', 'Increase: Japan');
+  await server.updateFeed(buildFeed(buildMatch('JPN-ESP', 1)));
+  await page.getByText(/^Closes in 1 min/).waitFor();
   await page.getByText(/^Closes in/).waitFor({ state: 'hidden', timeout: 70_000 });
 
   await pressButtons(page, 'Save');

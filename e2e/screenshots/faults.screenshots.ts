@@ -108,3 +108,24 @@ defineScreenshots('without private data', async ({ server, openPhone, takeScreen
   await page.goto(`/party/${party.id}`);
   await takeScreenshot('leaderboard-deleted');
 });
+
+defineScreenshots('interrupted entry', async ({ server, openPhone, takeScreenshot, text }) => {
+  await server.start(buildFeed(buildMatch('JPN-ESP', 4), buildMatch('CRC-GER', 60)));
+  const tokens = await server.signIn('Robin');
+  await server.callApi('PATCH /me', tokens, { favouriteTeamId: 'GER' });
+  const page = await openPhone({ tokens, link: '/menu?notifications=denied' });
+  await getButton(page, text.alerts.allow).waitFor();
+  await takeScreenshot('menu-alerts-not-requested');
+
+  await page.goto('/predict');
+  await page.getByRole('slider').first().waitFor();
+  await server.updateFeed(buildFeed(buildLiveMatch('JPN-ESP', 0, 0)));
+  await page.getByText(text.prediction.closed).waitFor();
+  await takeScreenshot('predict-batch-closed-row');
+
+  await server.callApi('POST /auth/sign-out', tokens);
+  await page.getByRole('slider').last().getByRole('button').last().click();
+  await page.getByText(text.signIn.required).waitFor();
+  await pressButtons(page, text.common.back);
+  await takeScreenshot('now-signed-out-with-edit');
+});

@@ -2,13 +2,13 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { AppState } from 'react-native';
 
+import { getKeyUserId } from '@data/queries/cacheKeys';
 import type { AppServices, Unsubscribe } from '@domain/services';
 
 import { type AlertPresenter, createAlertPresenter } from './alertPresenter';
 import { createApiClient } from './api/createApiClient';
 import type { Client } from './api/generated/client';
 import { loadPredictionQueue, type PredictionQueue } from './predictionQueue/predictionQueue';
-import { cacheKeys } from './queries/cacheKeys';
 import { loadQueryCache, type QueryCache } from './queries/loadQueryCache';
 import { type AlertStore, loadAlertStore } from './stores/alertStore';
 import { loadServerClock, type ServerClock } from './stores/serverClock';
@@ -54,22 +54,26 @@ export async function loadAppData(services: AppServices): Promise<AppData> {
 
 /** Connects `appData` to the network state, the app state and the device's storage. */
 export function startAppData(appData: AppData): Unsubscribe {
-  const { queryClient, services, session } = appData;
+  const { services, session } = appData;
   const appStateSubscription = AppState.addEventListener('change', state =>
     focusManager.setFocused(state === 'active'),
   );
   const subscriptions = [
     () => appStateSubscription.remove(),
     services.networkMonitor.subscribe(isConnected => onlineManager.setOnline(isConnected)),
-    session.store.subscribe((state, { tokens: previousTokens }) => {
-      if (previousTokens && previousTokens.userId !== state.tokens?.userId) {
-        queryClient.removeQueries({ queryKey: cacheKeys.user(previousTokens.userId) });
-      }
-    }),
+    session.store.subscribe(() => removeOtherUsersQueries(appData)),
     appData.startPersisting(),
     appData.predictionQueue.startSending(),
   ];
+  // The app may have been killed between a sign-out and the next write of the cache.
+  removeOtherUsersQueries(appData);
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}
+
+function removeOtherUsersQueries({ queryClient, session }: AppData): void {
+  queryClient.removeQueries({
+    predicate: query => ![null, session.getUserId()].includes(getKeyUserId(query.queryKey)),
+  });
 }
 
 export const AppDataContext = createContext<AppData | null>(null);

@@ -3,6 +3,7 @@
 import asyncio
 import json
 import socket
+from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import pytest
@@ -13,6 +14,7 @@ from fanfare.core.locks import AdvisoryLock, acquire_exclusive_lock
 from fanfare.models.alert import AlertEvent
 from fanfare.models.match import Match
 from fanfare.models.outbox import QueuedMail
+from fanfare.models.prediction import Prediction
 from fanfare.models.ranking import ScoreTotal
 from tests.builders import create_match, create_prediction
 from tests.feed_builders import (
@@ -121,6 +123,25 @@ async def test_alert_arrives_after_database_connections_are_lost(
         alert = await receive_json(stream)
 
     assert alert["type"] == "goalDisallowed"
+
+
+@pytest.mark.usefixtures("sign_in_secrets")
+async def test_acknowledged_predictions_survive_lost_database_connections(api_client, session):
+    kickoff_utc = datetime.now(UTC) + timedelta(days=1)
+    match_ids = [(await create_match(session, kickoff_utc=kickoff_utc)).id for _ in range(60)]
+    score = {"homeGoals": 2, "awayGoals": 1}
+    requests = [
+        asyncio.create_task(api_client.put(f"/predictions/{match_id}", json=score))
+        for match_id in match_ids
+    ]
+
+    await asyncio.wait(requests, return_when=asyncio.FIRST_COMPLETED)
+    await session.execute(TERMINATE_COMMAND_CONNECTIONS)
+    responses = await asyncio.gather(*requests)
+
+    acknowledged_ids = {response.json()["matchId"] for response in responses if response.is_success}
+    stored_ids = set(map(str, await session.scalars(select(Prediction.match_id))))
+    assert set() < acknowledged_ids <= stored_ids
 
 
 async def test_api_recovers_after_database_connections_are_lost(api_client, session):

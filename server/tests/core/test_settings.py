@@ -5,7 +5,7 @@ from fanfare.core.settings import ApiSettings, SettingsError, SmtpSettings, load
 
 @pytest.fixture(autouse=True)
 def valid_environment(monkeypatch):
-    monkeypatch.setenv("DATABASE_URL", "postgresql://localhost/fanfare?sslmode=require")
+    monkeypatch.setenv("DATABASE_URL", "postgresql://primary:5432,standby:5432/fanfare")
     monkeypatch.setenv("JWT_SECRET", "s" * 32)
     monkeypatch.setenv("SMTP_HOST", "localhost")
     monkeypatch.setenv("MAIL_FROM", "Fanfare <fanfare@example.com>")

@@ -147,6 +147,7 @@ async def test_reports_refused_recipient_without_address(inbox, send_invitation)
         "450 Greylisted",
         "530 Authentication required",
         "550 5.7.1 Denied",
+        "550 Sender verify failed",
         "550 Relay not permitted",
     ],
 )

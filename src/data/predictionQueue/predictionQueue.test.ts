@@ -1,12 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  pressButtons,
-  runAndSettle,
-  signInWithPassword,
-  signOut,
-} from '@dev/testing/actions';
+import { advanceTime, pressButtons, runAndSettle } from '@dev/testing/actions';
 import {
   buildLiveMatch,
   buildMatch,
@@ -15,7 +9,7 @@ import {
   buildTimestamp,
   buildTokens,
 } from '@dev/testing/builders';
-import { renderApp } from '@dev/testing/renderApp';
+import { makeEdit, SAVE, SAVED_RESULT } from '@dev/testing/queuedEdit';
 import {
   failToConnect,
   hangUntilAborted,
@@ -24,26 +18,11 @@ import {
   respondWithMatches,
 } from '@dev/testing/stubApi';
 
-const SAVE = 'POST /predictions/batch';
-const SAVED_RESULT = { savedPredictions: [buildPrediction(1, 0)], rejected: [] };
 const CLOSED_RESULT = {
   savedPredictions: [],
   rejected: [{ matchId: 'JPN-ESP', code: 'predictions_closed' }],
 };
 const NOTICE = 'Your 1–0 for Japan – Spain wasn’t sent before kickoff.';
-
-/** Predicts Japan 1–0 Spain and waits for the autosave. */
-async function makeEdit({ isOffline = false, responses = {} } = {}) {
-  const phone = await renderApp({
-    isSignedIn: true,
-    link: 'predict',
-    responses: { [SAVE]: SAVED_RESULT, ...responses },
-  });
-  await phone.setConnected(!isOffline);
-  await pressButtons('Increase: Japan');
-  await advanceTime(1000);
-  return phone;
-}
 
 test('sends an edit that was queued when the app was killed', async () => {
   const phone = await makeEdit({ isOffline: true });
@@ -178,60 +157,6 @@ describe('when kickoff passes while offline', () => {
 
     expect(screen.queryByText(NOTICE)).toBeNull();
   });
-});
-
-describe('after a forced sign-out with a queued edit', () => {
-  let phone;
-
-  beforeEach(async () => {
-    const unauthorized = respondWithError(401, 'invalid_token');
-    phone = await makeEdit({
-      responses: { [SAVE]: unauthorized, 'POST /auth/refresh': unauthorized },
-    });
-    phone.api.responses[SAVE] = SAVED_RESULT;
-  });
-
-  test('the pager asks to sign in', async () => {
-    await pressButtons('Back');
-
-    expect(
-      screen.getByText('You were signed out. Sign in to send 1 prediction.'),
-    ).toBeOnTheScreen();
-  });
-
-  test('the same user’s next sign-in sends it', async () => {
-    await signInWithPassword();
-
-    expect(phone.api.getRequests(SAVE)).toHaveLength(2);
-  });
-
-  test('a second account on the phone neither sends nor sees it', async () => {
-    phone.api.responses['POST /auth/password'] = buildTokens('ana');
-
-    await signInWithPassword();
-
-    expect(phone.api.getRequests(SAVE)).toHaveLength(1);
-    expect(screen.getByRole('adjustable', { name: 'Japan' })).toHaveAccessibilityValue({
-      text: '–',
-    });
-  });
-});
-
-test('signing out warns about an unsent edit', async () => {
-  await makeEdit({ isOffline: true });
-
-  await pressButtons('Back', 'Menu', 'Sign out');
-
-  expect(screen.getByText(/^1 prediction hasn’t been sent yet/)).toBeOnTheScreen();
-});
-
-test('signing out deletes the unsent edit', async () => {
-  const phone = await makeEdit({ isOffline: true });
-  await pressButtons('Back', 'Menu');
-
-  await signOut();
-
-  expect(await phone.storage.getItem('fanfare.predictionQueue')).not.toContain('JPN-ESP');
 });
 
 test('a successful poll ends the backoff', async () => {

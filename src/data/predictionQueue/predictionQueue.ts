@@ -15,6 +15,8 @@ type QueueState = {
   edits: QueuedEdit[];
   /** Rejected edits whose notice the user has not dismissed. */
   discardedEdits: QueuedEdit[];
+  /** The user who is signed in, or was most recently. */
+  lastUserId: string | null;
 };
 
 /** Every prediction passes through this queue. An edit leaves it only on the server's answer. */
@@ -40,6 +42,7 @@ export async function loadPredictionQueue(
   const store = await loadPersistedStore<QueueState>(storage, 'predictionQueue', {
     edits: [],
     discardedEdits: [],
+    lastUserId: null,
   });
   const failureStore = createStore(() => ({ failureCount: 0 }));
   const runInSequence = createTaskSequence();
@@ -79,6 +82,11 @@ export async function loadPredictionQueue(
   function sendAllEdits(): void {
     clearTimers();
     void runInSequence(sendDueEdits);
+  }
+
+  function handleSessionChange(): void {
+    store.setState(({ lastUserId }) => ({ lastUserId: session.getUserId() ?? lastUserId }));
+    sendAllEdits();
   }
 
   function scheduleSend(matchId: string, delayMs: number): void {
@@ -126,10 +134,12 @@ export async function loadPredictionQueue(
       }));
     },
     startSending() {
-      const subscriptions = [onlineManager, focusManager, session.store].map(source =>
-        source.subscribe(sendAllEdits),
-      );
-      sendAllEdits();
+      const subscriptions = [
+        onlineManager.subscribe(sendAllEdits),
+        focusManager.subscribe(sendAllEdits),
+        session.store.subscribe(handleSessionChange),
+      ];
+      handleSessionChange();
       return () => {
         subscriptions.forEach(unsubscribe => unsubscribe());
         clearTimers();

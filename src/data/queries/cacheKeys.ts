@@ -41,3 +41,8 @@ export const cacheKeys = {
     memberId,
   ],
 };
+
+/** Null for a key that belongs to no user. */
+export function getKeyUserId([scope, userId]: QueryKey): UserId {
+  return scope === 'user' && typeof userId === 'string' ? userId : null;
+}

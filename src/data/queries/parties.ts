@@ -16,7 +16,13 @@ import { cacheKeys } from './cacheKeys';
 import type { Mutation } from './session';
 import { usePrivateQuery } from './usePrivateQuery';
 
-const ADDRESS_ERROR_CODES: ErrorCode[] = ['invalid_email', 'already_member', 'already_invited'];
+const ADDRESS_ERROR_CODES: ErrorCode[] = [
+  'invalid_email',
+  'already_member',
+  'already_invited',
+  'party_full',
+  'invitation_limit_reached',
+];
 
 export function usePartyQuery(partyId: string): UseQueryResult<Party> {
   return usePrivateQuery(

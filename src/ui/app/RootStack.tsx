@@ -52,7 +52,9 @@ export function RootStack(): ReactNode {
 
   useEffect(() => {
     if (isReady) {
-      return notifier.onPress(matchId => navigationRef.navigate('MatchDetail', { matchId }));
+      return notifier.onPress(matchId =>
+        navigationRef.navigate('MatchDetail', { matchId }, { pop: true }),
+      );
     }
   }, [isReady, navigationRef, notifier]);
 

@@ -16,7 +16,7 @@ from fanfare.core.settings import SmtpSettings
 SEND_TIMEOUT_SECONDS = 8.0
 MAILBOX_REPLY_CODES = {550, 551, 553}
 # "Relaying denied" and the like, which the host can correct. Such messages are retried.
-POLICY_REPLY_PATTERN = re.compile(r"^5\.7\.|relay|authentic", re.IGNORECASE)
+POLICY_REPLY_PATTERN = re.compile(r"^5\.7\.|relay|authentic|sender", re.IGNORECASE)
 
 
 class SmtpMailSender:

@@ -33,7 +33,7 @@ CODE_REQUEST_LIMITS = (
 async def send_code(
     session_factory: SessionFactory, services: ApiServices, request: CodeRequestInput, secret: str
 ) -> None:
-    """E-mail a new code. If that fails, the previous code stays valid and no quota is used."""
+    """E-mail a new code. If SMTP is down, the previous code stays valid and no quota is used."""
     now = services.clock.now()
     async with session_factory.begin() as session:
         usage_ids = [
@@ -45,6 +45,7 @@ async def send_code(
     try:
         await services.mail_sender.send_mail(message)
     except RecipientRefusedError as error:
+        logger.warning("Could not deliver a sign-in code: %s", error)
         raise UnprocessableError(ErrorCode.INVALID_EMAIL, str(error)) from error
     except MailDeliveryError as error:
         logger.warning("Could not send a sign-in code: %s", error)

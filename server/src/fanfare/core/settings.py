@@ -23,7 +23,8 @@ class DatabaseSettings(EnvironmentSettings):
     @classmethod
     def check_port(cls, database_url: str) -> str:
         try:
-            _ = urlsplit(database_url).port
+            for host in urlsplit(database_url).netloc.rpartition("@")[2].split(","):
+                _ = urlsplit(f"//{host}").port
         except ValueError:
             # The original error can quote a part of the password.
             raise ValueError("invalid port, or a password that is not percent-encoded") from None

@@ -1,20 +1,23 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useAppData } from '@data/appData';
 import { useNotificationPermission } from '@data/queries/notificationPermission';
 import { enablesAlerts } from '@domain/preferences';
 
-/** Asks for permission when a team is chosen or alerts are switched on, here or in the profile. */
+/** Asks for permission when a setting or a sign-in switches alerts on, but never at launch. */
 export function usePermissionPrompt(): void {
-  const { settingsStore } = useAppData();
+  const { session, settingsStore } = useAppData();
+  const [launchUserId] = useState(session.getUserId);
   const { requestPermission } = useNotificationPermission();
   useEffect(
     () =>
       settingsStore.subscribe((state, previousState) => {
-        if (enablesAlerts(previousState.preferences, state.preferences)) {
+        const followsUserAction =
+          state.unsentChanges !== null || session.getUserId() !== launchUserId;
+        if (followsUserAction && enablesAlerts(previousState.preferences, state.preferences)) {
           void requestPermission();
         }
       }),
-    [requestPermission, settingsStore],
+    [launchUserId, requestPermission, session, settingsStore],
   );
 }

@@ -38,7 +38,7 @@ export const BatchRow = memo(function BatchRow({ match }: { match: Match }): Rea
         <Typography variant="caption" color="muted">
           {joinDetails(formatStage(match), formatTime(match.kickoffUtc))}
         </Typography>
-        {canPredict ? (
+        {canPredict || prediction?.isQueued ? (
           stateBadge && <Badge {...stateBadge} />
         ) : (
           <Badge icon="lock-outline" label={t('prediction.closed')} />

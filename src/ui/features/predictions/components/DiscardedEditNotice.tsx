@@ -19,7 +19,7 @@ export function DiscardedEditNotice(): ReactNode {
     state.discardedEdits.find(item => item.userId === userId),
   );
   const { data: match } = useMatchQuery(edit?.matchId ?? '');
-  if (!edit) {
+  if (!edit || match === undefined) {
     return null;
   }
 

@@ -12,7 +12,10 @@ export function SignedOutEditBanner(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isSignedIn = useUserId() !== null;
-  const editCount = useStore(useAppData().predictionQueue.store, state => state.edits.length);
+  const editCount = useStore(
+    useAppData().predictionQueue.store,
+    state => state.edits.filter(edit => edit.userId === state.lastUserId).length,
+  );
   if (isSignedIn || editCount === 0) {
     return null;
   }

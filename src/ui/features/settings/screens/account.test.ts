@@ -67,6 +67,18 @@ test('signing out removes private data from storage', async () => {
   expect(await phone.storage.getItem('fanfare.cache')).not.toContain('robin');
 });
 
+test('a start without tokens removes private data from storage', async () => {
+  const phone = await renderMenu();
+  await advanceTime(2000);
+  phone.killApp();
+  await phone.secureStore.deleteSecret();
+
+  await phone.launchApp();
+  await advanceTime(2000);
+
+  expect(await phone.storage.getItem('fanfare.cache')).not.toContain('robin');
+});
+
 test('signing out deletes the tokens although the server is unreachable', async () => {
   const phone = await renderMenu({ 'POST /auth/sign-out': failToConnect });
 
