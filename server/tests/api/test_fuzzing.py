@@ -72,6 +72,8 @@ async def test_invalid_value_gets_no_server_error(player_client, path_parameters
 @pytest.mark.usefixtures("path_parameters")
 async def test_schemathesis_finds_no_failure(server_address, player_client, tmp_path):
     process = await asyncio.create_subprocess_exec(
+        # The script's own interpreter path can be relative to the server directory.
+        sys.executable,
         Path(sys.executable).with_name("schemathesis"),
         "run",
         Path(__file__).parents[2] / "openapi.json",
