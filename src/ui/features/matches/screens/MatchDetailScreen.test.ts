@@ -66,10 +66,15 @@ test('"Edit prediction" disappears at kickoff without a response', async () => {
   expect(editButton).not.toBeOnTheScreen();
 });
 
+test('shows that a match is postponed', async () => {
+  await renderMatch(buildMatch('JPN-ESP', { status: 'postponed' }));
+
+  expect(screen.getByText('Postponed')).toBeOnTheScreen();
+});
+
 test('does not request other predictions of a postponed match', async () => {
   const phone = await renderMatch(buildMatch('JPN-ESP', { status: 'postponed' }));
 
-  expect(screen.getByText('Postponed')).toBeOnTheScreen();
   expect(phone.api.getRequests(REVEAL)).toEqual([]);
 });
 

@@ -64,12 +64,20 @@ test('a screen reader can adjust a stepper', async () => {
   expect(stepper).toHaveAccessibilityValue({ text: '1' });
 });
 
-test('Save after kickoff answers "Predictions closed" and sends nothing', async () => {
-  const phone = await openPrediction([buildPrediction(1, 2)]);
-  await advanceTime(61_000);
+describe('Save after kickoff', () => {
+  let phone;
 
-  await pressButtons('Save');
+  beforeEach(async () => {
+    phone = await openPrediction([buildPrediction(1, 2)]);
+    await advanceTime(61_000);
+    await pressButtons('Save');
+  });
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Predictions closed');
-  expect(phone.api.getRequests(SAVE)).toEqual([]);
+  test('answers "Predictions closed"', () => {
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Predictions closed');
+  });
+
+  test('sends nothing', () => {
+    expect(phone.api.getRequests(SAVE)).toEqual([]);
+  });
 });
