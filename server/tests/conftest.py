@@ -18,7 +18,7 @@ from fanfare.core.tokens import Identity, encode_token
 from fanfare.feed.importer import import_feed
 from fanfare.rankings.scoring import score_pending_matches
 from fanfare.worker import Worker
-from tests.builders import NOW, create_sign_in, create_user
+from tests.builders import NOW, create_party, create_sign_in, create_user
 from tests.feed_builders import StaticFeed, build_feed
 
 
@@ -120,6 +120,11 @@ async def player(session):
 @pytest.fixture
 async def player_client(create_client, player):
     return await create_client(player)
+
+
+@pytest.fixture
+async def party(session, player):
+    return await create_party(session, player, name="Third Floor")
 
 
 @pytest.fixture

@@ -2,11 +2,7 @@
 
 import json
 
-from sqlalchemy import select
-from sqlalchemy.orm import selectinload
-
 from fanfare.core.services import FeedSnapshot
-from fanfare.models.match import Match
 
 TEAMS = [
     {"shortCode": "JPN", "name": "Japan", "groupCode": "E"},
@@ -61,12 +57,3 @@ def build_goal(team, minute, **overrides):
 
 GOAL = build_goal("JPN", 68, scorer="Ao Tanaka")
 GOAL_RECORD = build_live_record(1, 0, goals=[GOAL])
-
-
-async def load_match(session, provider_id="43"):
-    return await session.scalar(
-        select(Match)
-        .where(Match.provider_id == provider_id)
-        .options(selectinload(Match.goals))
-        .execution_options(populate_existing=True)
-    )

@@ -4,6 +4,8 @@ from contextlib import contextmanager
 
 from aiosmtpd.controller import Controller
 
+from tests.waiting import TIMEOUT_SECONDS
+
 
 class Inbox:
     def __init__(self):
@@ -22,7 +24,9 @@ class Inbox:
 @contextmanager
 def run_smtp_server(port, **options):
     """Yield the inbox of an SMTP server on loopback. `options` are aiosmtpd's."""
-    controller = Controller(Inbox(), hostname="127.0.0.1", port=port, ready_timeout=30, **options)
+    controller = Controller(
+        Inbox(), hostname="127.0.0.1", port=port, ready_timeout=TIMEOUT_SECONDS, **options
+    )
     controller.start()
     try:
         yield controller.handler

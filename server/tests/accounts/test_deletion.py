@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import func, select
 
 from fanfare.models.base import Base
+from tests.api_requests import invite_addresses
 from tests.builders import (
     create_invitation,
     create_match,
@@ -20,10 +21,10 @@ async def count_rows(session, table_name):
 
 
 @pytest.fixture
-async def personal_data(player_client, player, session):
+async def personal_data(player_client, player, party, session):
     await create_prediction(session, player, await create_match(session), (2, 1))
     await create_totals(session, player, exact_hits=1)
-    await create_invitation(session, await create_party(session, player), "ana@example.com")
+    await create_invitation(session, party, "ana@example.com")
     await player_client.post("/auth/code/request", json={"email": player.email})
     device = {"token": str(uuid4()), "platform": "ios"}
     await player_client.put("/device", json=device, headers={"X-Install-Id": str(uuid4())})
@@ -58,8 +59,7 @@ async def test_removes_invitation_to_deleted_address(
 ):
     owner = await create_user(session)
     party = await create_party(session, owner)
-    owner_client = await create_client(owner)
-    await owner_client.post(f"/parties/{party.id}/invites", json={"emails": [player.email]})
+    await invite_addresses(await create_client(owner), party.id, player.email)
     initial_row_count = await count_rows(session, table_name)
 
     await player_client.delete("/account")
@@ -67,9 +67,9 @@ async def test_removes_invitation_to_deleted_address(
     assert (initial_row_count, await count_rows(session, table_name)) == (1, 0)
 
 
-async def test_keeps_predictions_of_members_of_owned_party(player_client, player, session):
+async def test_keeps_predictions_of_members_of_owned_party(player_client, party, session):
     member = await create_user(session)
-    await create_membership(session, await create_party(session, player), member)
+    await create_membership(session, party, member)
     await create_prediction(session, member, await create_match(session), (1, 0))
 
     await player_client.delete("/account")

@@ -5,6 +5,7 @@ import pytest
 
 from fanfare.alerts.stream import stream_alerts
 from tests.feed_builders import GOAL_RECORD, build_goal, build_live_record
+from tests.waiting import TIMEOUT_SECONDS
 
 
 class BlockedSocket:
@@ -73,7 +74,7 @@ async def test_device_that_stops_reading_delays_no_other(
         await import_matches(
             build_live_record(2, 0, goals=[build_goal("JPN", 1), build_goal("JPN", 2)])
         )
-        alerts = [await asyncio.wait_for(queue.get(), 20) for _ in range(2)]
+        alerts = [await asyncio.wait_for(queue.get(), TIMEOUT_SECONDS) for _ in range(2)]
     blocked_stream.cancel()
 
     assert [alert.key.rpartition(":")[2] for alert in alerts] == ["JPN-1", "JPN-2"]

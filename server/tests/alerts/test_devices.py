@@ -3,15 +3,12 @@ from datetime import timedelta
 import pytest
 
 from tests.feed_builders import (
+    GOAL_RECORD,
     OTHER_FIXTURE,
     build_finished_record,
-    build_goal,
-    build_live_record,
     build_scheduled_record,
 )
 from tests.responses import get_error, select_fields
-
-SPAIN_GOAL_RECORD = build_live_record(0, 1, goals=[build_goal("ESP", 11)])
 
 
 @pytest.mark.parametrize(
@@ -28,7 +25,7 @@ SPAIN_GOAL_RECORD = build_live_record(0, 1, goals=[build_goal("ESP", 11)])
 async def test_applies_scope(register_device, import_matches, alert_settings, expected_types):
     device = await register_device(**alert_settings)
 
-    await import_matches(SPAIN_GOAL_RECORD)
+    await import_matches(GOAL_RECORD)
 
     assert await device.receive_types() == expected_types
 
@@ -47,7 +44,7 @@ async def test_applies_type_filter(
     device = await register_device(alertScope="all", **{disabled_setting: False})
 
     await import_matches(
-        SPAIN_GOAL_RECORD,
+        GOAL_RECORD,
         build_finished_record(2, 4, **OTHER_FIXTURE),
         build_scheduled_record(
             providerId="final", stage="final", kickoffUtc="2022-12-01T12:10:00Z"
@@ -59,7 +56,7 @@ async def test_applies_type_filter(
 
 async def test_widening_scope_delivers_no_earlier_goal(register_device, import_matches, clock):
     device = await register_device(favouriteTeamId="GER")
-    await import_matches(SPAIN_GOAL_RECORD)
+    await import_matches(GOAL_RECORD)
     clock.advance_time(timedelta(seconds=1))
 
     await device.put_settings(alertScope="all")
@@ -68,7 +65,7 @@ async def test_widening_scope_delivers_no_earlier_goal(register_device, import_m
 
 
 async def test_registering_unchanged_settings_keeps_missed_goal(device, import_matches, clock):
-    await import_matches(SPAIN_GOAL_RECORD)
+    await import_matches(GOAL_RECORD)
     clock.advance_time(timedelta(minutes=5))
 
     await device.put_settings(alertScope="all")
@@ -86,7 +83,7 @@ async def test_profile_change_reaches_all_devices_of_user(
     ]
     await player_client.patch("/me", json={"favouriteTeamId": "ESP"})
 
-    await import_matches(SPAIN_GOAL_RECORD)
+    await import_matches(GOAL_RECORD)
 
     assert [await device.receive_types() for device in devices] == [["goal"], ["goal"], []]
 
@@ -98,7 +95,7 @@ async def test_sign_out_detaches_device(
     await device.client.post("/auth/sign-out")
     await player_client.patch("/me", json={"alertScope": "off"})
 
-    await import_matches(SPAIN_GOAL_RECORD)
+    await import_matches(GOAL_RECORD)
 
     assert await device.receive_types() == ["goal"]
 

@@ -17,7 +17,7 @@ from tests.feed_builders import (
     build_finished_record,
     build_live_record,
 )
-from tests.waiting import receive_json, wait_until
+from tests.waiting import TIMEOUT_SECONDS, receive_json, wait_until
 
 
 @pytest.fixture
@@ -85,7 +85,7 @@ async def test_reconnect_repeats_unacknowledged_alert(connect_device, import_mat
 
 async def get_close_code(open_stream, first_message):
     async with open_stream(first_message) as stream:
-        await asyncio.wait_for(stream.wait_closed(), 20)
+        await asyncio.wait_for(stream.wait_closed(), TIMEOUT_SECONDS)
         return stream.close_code
 
 

@@ -8,7 +8,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.builders import create_invitation, create_match, create_party, create_tournament
+from tests.builders import create_invitation, create_match, create_tournament
 
 INVALID_VALUES = [
     "ab\x00cdefgh",
@@ -40,9 +40,8 @@ BODIES = {
 
 
 @pytest.fixture
-async def path_parameters(session, player):
+async def path_parameters(session, player, party):
     await create_tournament(session)
-    party = await create_party(session, player)
     return {
         "matchId": (await create_match(session)).id,
         "partyId": party.id,

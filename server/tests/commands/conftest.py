@@ -7,7 +7,7 @@ import pytest
 
 from dev.processes import FANFARE_COMMAND, build_environment, find_free_port, run_process
 from tests.feed_builders import build_feed
-from tests.waiting import wait_until
+from tests.waiting import TIMEOUT_SECONDS, wait_until
 
 
 @pytest.fixture
@@ -28,7 +28,11 @@ def environment(database_url, session_factory, feed_path):
 @pytest.fixture
 def run_command(environment):
     return lambda *arguments: subprocess.run(
-        [FANFARE_COMMAND, *arguments], env=environment, capture_output=True, text=True, timeout=60
+        [FANFARE_COMMAND, *arguments],
+        env=environment,
+        capture_output=True,
+        text=True,
+        timeout=TIMEOUT_SECONDS,
     )
 
 
@@ -46,7 +50,7 @@ async def api_client(start_command):
     port = find_free_port()
     start_command("serve", "--port", str(port))
     async with httpx.AsyncClient(
-        base_url=f"http://127.0.0.1:{port}", timeout=30, trust_env=False
+        base_url=f"http://127.0.0.1:{port}", timeout=TIMEOUT_SECONDS, trust_env=False
     ) as client:
 
         async def is_healthy():

@@ -3,8 +3,9 @@ import signal
 
 import pytest
 
-from tests.feed_builders import OTHER_FIXTURE, build_finished_record, load_match
-from tests.waiting import wait_until
+from tests.feed_builders import OTHER_FIXTURE, build_finished_record
+from tests.queries import load_match
+from tests.waiting import TIMEOUT_SECONDS, wait_until
 
 
 @pytest.mark.parametrize(
@@ -85,4 +86,4 @@ async def test_worker_exits_cleanly_on_sigterm(start_command, write_feed, sessio
 
     worker.send_signal(signal.SIGTERM)
 
-    assert worker.wait(20) == 0
+    assert worker.wait(TIMEOUT_SECONDS) == 0

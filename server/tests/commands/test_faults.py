@@ -16,16 +16,17 @@ from fanfare.models.match import Match
 from fanfare.models.outbox import QueuedMail
 from fanfare.models.prediction import Prediction
 from fanfare.models.ranking import ScoreTotal
+from tests.api_requests import invite_addresses
 from tests.builders import create_match, create_prediction
 from tests.feed_builders import (
     GOAL_RECORD,
     build_finished_record,
     build_live_record,
     build_scheduled_record,
-    load_match,
 )
+from tests.queries import load_match
 from tests.smtp_server import run_smtp_server
-from tests.waiting import receive_json, wait_until, wait_until_blocked
+from tests.waiting import TIMEOUT_SECONDS, receive_json, wait_until, wait_until_blocked
 
 EMAIL = "ana@example.com"
 DEVICE_CREDENTIALS = {"installId": str(uuid4()), "token": str(uuid4())}
@@ -74,7 +75,7 @@ async def connect_device(api_client):
 async def invite_guest(api_client, session):
     """Return once the worker has started to send the invitation."""
     party = (await api_client.post("/parties", json={"name": "Family"})).json()
-    await api_client.post(f"/parties/{party['id']}/invites", json={"emails": ["guest@example.com"]})
+    await invite_addresses(api_client, party["id"], "guest@example.com")
     await wait_until(lambda: session.scalar(select(QueuedMail.attempt_count)))
 
 
@@ -174,7 +175,7 @@ async def test_hanging_smtp_server_blocks_no_other_request(api_client, environme
                 for index in range(15)
             )
         )
-        listener.settimeout(20)
+        listener.settimeout(TIMEOUT_SECONDS)
         connections = [(await asyncio.to_thread(listener.accept))[0] for _ in range(15)]
 
         response = await api_client.get("/health")
@@ -210,7 +211,7 @@ async def test_suspended_import_blocks_predictions_only_until_its_timeout(
     suspended_session = session_factory()
     await acquire_exclusive_lock(suspended_session, AdvisoryLock.MATCHES)
 
-    async with asyncio.timeout(60):
+    async with asyncio.timeout(TIMEOUT_SECONDS):
         response = await player_client.put(
             f"/predictions/{match.id}", json={"homeGoals": 2, "awayGoals": 1}
         )

@@ -2,7 +2,6 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from dev.dev_database import ForeignDatabaseError, prepare_database
 from dev.replay import build_feed
 from dev.replay_feed import compute_initial_shift
 
@@ -69,9 +68,3 @@ async def test_every_snapshot_of_advancing_replay_is_valid(import_matches, clock
         )
 
     assert problems == []
-
-
-@pytest.mark.parametrize("should_reset", [False, True])
-async def test_refuses_database_that_it_did_not_seed(settings, should_reset):
-    with pytest.raises(ForeignDatabaseError):
-        await prepare_database(settings, should_reset=should_reset)

@@ -7,7 +7,8 @@ from sqlalchemy import select
 
 from fanfare.models.tournament import Tournament
 from tests.builders import NOW
-from tests.feed_builders import build_feed, build_live_record, load_match
+from tests.feed_builders import build_feed, build_live_record
+from tests.queries import load_match
 
 VALID_FEED = json.dumps(
     build_feed(build_live_record(1, 0, venue="São Paulo")), indent=2, ensure_ascii=False

@@ -7,8 +7,8 @@ from tests.feed_builders import (
     build_goal,
     build_live_record,
     build_scheduled_record,
-    load_match,
 )
+from tests.queries import load_match
 
 
 @pytest.mark.parametrize(

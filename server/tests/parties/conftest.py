@@ -1,11 +1,6 @@
 import pytest
 
-from tests.builders import create_party, create_user
-
-
-@pytest.fixture
-async def party(session, player):
-    return await create_party(session, player, name="Third Floor")
+from tests.builders import create_user
 
 
 @pytest.fixture

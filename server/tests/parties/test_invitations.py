@@ -1,15 +1,14 @@
 import pytest
 
+from tests.api_requests import invite_addresses
 from tests.builders import create_invitation, create_membership
 from tests.responses import get_error, select_fields
 
 
-async def invite_addresses(client, party, *emails):
-    return await client.post(f"/parties/{party.id}/invites", json={"emails": emails})
-
-
 async def test_invites_each_distinct_address_once(player_client, party):
-    response = await invite_addresses(player_client, party, "Eva@example.com", " eva@EXAMPLE.com")
+    response = await invite_addresses(
+        player_client, party.id, "Eva@example.com", " eva@EXAMPLE.com"
+    )
 
     assert select_fields(response.json()["invitations"], "email", "status") == [
         ("eva@example.com", "pending")
@@ -21,7 +20,7 @@ async def test_reports_reason_per_rejected_address(player_client, party, session
     await create_invitation(session, party, "eva@example.com")
     emails = ["sam@example", "robin@example.com", "eva@example.com", "new@example.com"]
 
-    response = await invite_addresses(player_client, party, *emails)
+    response = await invite_addresses(player_client, party.id, *emails)
 
     assert select_fields(response.json()["rejected"], "email", "code") == [
         ("sam@example", "invalid_email"),
@@ -33,7 +32,7 @@ async def test_reports_reason_per_rejected_address(player_client, party, session
 async def test_refuses_request_whose_only_address_is_a_member(player_client, party, guest, session):
     await create_membership(session, party, guest)
 
-    response = await invite_addresses(player_client, party, "ANA@example.com")
+    response = await invite_addresses(player_client, party.id, "ANA@example.com")
 
     assert response.status_code == 422
     assert response.json() == {"code": "already_member", "message": "Already a member"}
@@ -42,7 +41,7 @@ async def test_refuses_request_whose_only_address_is_a_member(player_client, par
 async def test_declined_address_can_be_invited_again(player_client, party, session):
     await create_invitation(session, party, "eva@example.com", status="declined")
 
-    response = await invite_addresses(player_client, party, "eva@example.com")
+    response = await invite_addresses(player_client, party.id, "eva@example.com")
 
     assert response.status_code == 200
 

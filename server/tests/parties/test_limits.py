@@ -1,5 +1,6 @@
 import asyncio
 
+from tests.api_requests import invite_addresses
 from tests.builders import add_members, create_invitation, create_party, create_user
 from tests.responses import count_statuses, get_error
 
@@ -69,9 +70,7 @@ async def test_full_party_leaves_invitation_pending(guest_client, guest, party, 
 async def test_full_party_cannot_invite(player_client, party, session):
     await add_members(session, party, 49)
 
-    response = await player_client.post(
-        f"/parties/{party.id}/invites", json={"emails": ["eva@example.com"]}
-    )
+    response = await invite_addresses(player_client, party.id, "eva@example.com")
 
     assert get_error(response) == (422, "party_full")
 
@@ -81,12 +80,10 @@ async def test_limit_of_200_invitations_a_day_survives_party_deletion(
 ):
     emails = [f"guest{index}@example.com" for index in range(201)]
     other_party = await create_party(session, player)
-    await player_client.post(f"/parties/{other_party.id}/invites", json={"emails": emails[:199]})
+    await invite_addresses(player_client, other_party.id, *emails[:199])
     await player_client.delete(f"/parties/{other_party.id}")
 
-    response = await player_client.post(
-        f"/parties/{party.id}/invites", json={"emails": emails[199:]}
-    )
+    response = await invite_addresses(player_client, party.id, *emails[199:])
 
     assert response.json()["rejected"] == [
         {"email": "guest200@example.com", "code": "invitation_limit_reached"}
@@ -95,7 +92,7 @@ async def test_limit_of_200_invitations_a_day_survives_party_deletion(
 
 async def test_30_people_sign_up_and_accept_from_one_ip_address(player_client, client, party):
     emails = [f"colleague{index}@example.com" for index in range(30)]
-    await player_client.post(f"/parties/{party.id}/invites", json={"emails": emails})
+    await invite_addresses(player_client, party.id, *emails)
 
     async def sign_up_and_accept(email):
         await client.post("/auth/code/request", json={"email": email})

@@ -6,16 +6,10 @@ from fanfare.rankings.aggregates import rebuild_global_ranking
 from tests.builders import (
     NOW,
     create_membership,
-    create_party,
     create_started_match,
     create_totals,
     create_user,
 )
-
-
-@pytest.fixture
-async def party(session, player):
-    return await create_party(session, player, name="Third Floor")
 
 
 @pytest.fixture

@@ -4,14 +4,13 @@ import pytest
 from sqlalchemy import text, update
 
 from fanfare.models.match import Match
-from fanfare.rankings.scoring import score_pending_matches
 from tests.builders import create_prediction
 from tests.feed_builders import (
     build_finished_record,
     build_live_record,
     build_scheduled_record,
-    load_match,
 )
+from tests.queries import load_match
 from tests.waiting import wait_until_blocked
 
 
@@ -36,11 +35,6 @@ async def store_unscored_result(session, home_score, away_score):
         update(Match).values(status="finished", home_score=home_score, away_score=away_score)
     )
     await session.commit()
-
-
-async def run_scoring(session_factory):
-    async with session_factory.begin() as session:
-        await score_pending_matches(session)
 
 
 @pytest.mark.parametrize(
@@ -119,29 +113,27 @@ async def test_cancelled_match_earns_zero(predict_score, import_matches, player_
     assert await get_points(player_client) == 0
 
 
-async def test_concurrent_workers_add_points_once(
-    predict_score, session, session_factory, player_client
-):
+async def test_concurrent_workers_add_points_once(predict_score, worker, session, player_client):
     await predict_score(2, 1)
     await store_unscored_result(session, 2, 1)
 
-    await asyncio.gather(*(run_scoring(session_factory) for _ in range(4)))
+    await asyncio.gather(*(worker.score_matches() for _ in range(4)))
 
     assert (await get_totals(player_client))["points"] == 3
 
 
 async def test_scores_correction_imported_during_scoring(
-    predict_score, session, session_factory, player_client
+    predict_score, worker, session, session_factory, player_client
 ):
     await predict_score(2, 1)
     await store_unscored_result(session, 2, 1)
     async with session_factory.begin() as blocking_session:
         await blocking_session.execute(text("LOCK score_totals"))
-        first_run = asyncio.create_task(run_scoring(session_factory))
+        first_run = asyncio.create_task(worker.score_matches())
         await wait_until_blocked(session_factory)
         await store_unscored_result(session, 3, 1)
     await first_run
 
-    await run_scoring(session_factory)
+    await worker.score_matches()
 
     assert await get_totals(player_client) == {"points": 1, "exactHits": 0, "resultHits": 1}

@@ -10,7 +10,8 @@ from fanfare.accounts.service import delete_account
 from fanfare.rankings.challenge import get_challenge
 from fanfare.rankings.leaderboards import get_global_leaderboard
 from tests.builders import NOW, create_prediction, create_user
-from tests.feed_builders import build_live_record, build_scheduled_record, load_match
+from tests.feed_builders import build_live_record, build_scheduled_record
+from tests.queries import load_match
 
 PLAYER_COUNT = 5
 FIXTURES = [
