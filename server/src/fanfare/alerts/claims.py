@@ -111,7 +111,7 @@ def build_claim() -> Executable:
         )
         .join_from(claims, AlertEvent, AlertEvent.id == claims.c.event_id)
         .group_by(AlertEvent.id)
-        .order_by(AlertEvent.id)
+        .order_by(AlertEvent.created_at, AlertEvent.id)
     )
 
 

@@ -3,11 +3,12 @@
 import logging
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fanfare.alerts import messages
+from fanfare.alerts.revisions import revise_current_events
 from fanfare.alerts.schemas import Alert
 from fanfare.core.locks import AdvisoryLock, acquire_shared_lock
 from fanfare.models.alert import AlertEvent, AlertType
@@ -32,7 +33,9 @@ async def create_kickoff_events(session: AsyncSession, now: datetime) -> None:
     # Keeps an import from moving a kickoff between the query and the insert.
     await acquire_shared_lock(session, AdvisoryLock.MATCHES)
     is_due = Match.kickoff_utc <= now + messages.KICKOFF_LEAD_TIME
-    for match in await session.scalars(select(Match).where(is_scheduled_after(now), is_due)):
+    # Two workers lock the events in the same order, so they cannot deadlock.
+    due_matches = select(Match).where(is_scheduled_after(now), is_due).order_by(Match.id)
+    for match in await session.scalars(due_matches):
         await create_event(session, messages.build_kickoff_alert(match), now)
 
 
@@ -44,7 +47,7 @@ async def create_match_events(
     now: datetime,
 ) -> None:
     """Compare the updated `match` with its previous state. A new match has no `previous_status`."""
-    await expire_outdated_kickoff_events(session, match, now)
+    await revise_current_events(session, match, now)
 
     is_during_play = previous_status in LIVE_STATUSES or match.status in LIVE_STATUSES
     if is_during_play and match.status != MatchStatus.CANCELLED:
@@ -63,35 +66,25 @@ async def create_match_events(
 async def create_disallowed_goal_event(
     session: AsyncSession, match: Match, goal: Goal, now: datetime
 ) -> None:
-    # Expiring the goal's event keeps it from devices that have not been sent it yet.
-    goal_event_id = await session.scalar(
-        update(AlertEvent)
-        .where(AlertEvent.key == messages.build_goal_key(AlertType.GOAL, match, goal))
-        .values(expires_at=now)
-        .returning(AlertEvent.id)
-    )
+    goal_key = messages.build_goal_key(AlertType.GOAL, match, goal)
+    goal_event_id = await session.scalar(select(AlertEvent.id).where(AlertEvent.key == goal_key))
     if goal_event_id is not None:
         alert = messages.build_disallowed_goal_alert(match, goal, now)
         await create_event(session, alert, now, goal_event_id)
 
 
-async def expire_outdated_kickoff_events(
-    session: AsyncSession, match: Match, now: datetime
-) -> None:
-    statement = update(AlertEvent).where(
-        AlertEvent.match_id == match.id,
-        AlertEvent.type == AlertType.KICKOFF,
-        AlertEvent.expires_at > now,
-    )
-    if match.status == MatchStatus.SCHEDULED:
-        statement = statement.where(AlertEvent.key != messages.build_kickoff_alert(match).key)
-    await session.execute(statement.values(expires_at=now))
-
-
 async def create_event(
     session: AsyncSession, alert: Alert, now: datetime, goal_event_id: int | None = None
 ) -> None:
-    """Do nothing when an event has the alert's key. API processes are notified on commit."""
+    """Keep a current event with the alert's key, and renew an expired one.
+
+    A renewed event reaches only the devices that were not sent it before.
+    """
+    content = {
+        "message": alert.model_dump_json(),
+        "created_at": now,
+        "expires_at": alert.expires_at,
+    }
     event_id = await session.scalar(
         insert(AlertEvent)
         .values(
@@ -99,11 +92,11 @@ async def create_event(
             type=alert.type,
             match_id=alert.match_id,
             goal_event_id=goal_event_id,
-            message=alert.model_dump_json(),
-            created_at=now,
-            expires_at=alert.expires_at,
+            **content,
         )
-        .on_conflict_do_nothing()
+        .on_conflict_do_update(
+            index_elements=[AlertEvent.key], set_=content, where=AlertEvent.expires_at <= now
+        )
         .returning(AlertEvent.id)
     )
     if event_id is not None:

@@ -6,12 +6,12 @@ from pydantic import Field
 from fanfare.core.schemas import InputSchema, OutputSchema, TeamCode
 from fanfare.matches.schemas import GoalEvent
 from fanfare.models.alert import AlertType, DevicePlatform
-from fanfare.models.user import AlertScope
+from fanfare.models.user import DEFAULT_ALERT_SCOPE, AlertScope
 
 
 class AlertSettingsInput(InputSchema):
     favourite_team_id: TeamCode | None = None
-    alert_scope: AlertScope = AlertScope.FAVOURITE
+    alert_scope: AlertScope = DEFAULT_ALERT_SCOPE
     alert_kickoff: bool = True
     alert_goal: bool = True
     alert_full_time: bool = True

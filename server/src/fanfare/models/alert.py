@@ -40,7 +40,7 @@ class Device(AlertSettingsMixin, Base):
 class AlertEvent(Base):
     __tablename__ = "alert_events"
 
-    # Ascending, which is the order of delivery.
+    # Orders the delivery of events with the same `created_at`.
     id: Mapped[int] = mapped_column(primary_key=True)
     key: Mapped[str] = mapped_column(unique=True)
     type: Mapped[AlertType]

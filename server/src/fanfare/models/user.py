@@ -22,11 +22,14 @@ class AlertScope(StrEnum):
     OFF = "off"
 
 
+DEFAULT_ALERT_SCOPE = AlertScope.FAVOURITE
+
+
 class AlertSettingsMixin:
     """The alert settings that both a user and a device have."""
 
     favourite_team_id: Mapped[str | None] = mapped_column(ForeignKey(Team.id))
-    alert_scope: Mapped[AlertScope] = mapped_column(default=AlertScope.FAVOURITE)
+    alert_scope: Mapped[AlertScope] = mapped_column(default=DEFAULT_ALERT_SCOPE)
     alert_kickoff: Mapped[bool] = mapped_column(default=True)
     alert_goal: Mapped[bool] = mapped_column(default=True)
     alert_full_time: Mapped[bool] = mapped_column(default=True)

@@ -100,7 +100,4 @@ async def get_global_leaderboard(session: AsyncSession, user_id: UUID) -> Global
     )
     if not own_rows:
         raise SignInEndedError
-    return GlobalLeaderboard(
-        rows=RankingRow.validate_rows(rows),
-        own_row=own_rows[0],
-    )
+    return GlobalLeaderboard(rows=RankingRow.validate_rows(rows), own_row=own_rows[0])
