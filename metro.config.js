@@ -2,8 +2,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
-// Every release build, on both platforms, creates its bundle through this file.
-if (process.env.NODE_ENV === 'production' && !/^https:\/\/\w/.test(apiUrl)) {
+// Gradle and Xcode bundle through `expo export:embed`, which keeps a NODE_ENV from the shell.
+const isBundling = process.argv.some(argument => ['export', 'export:embed'].includes(argument));
+
+if (isBundling && !/^https:\/\/\w/.test(apiUrl)) {
   throw new Error(`A release build needs an https:// EXPO_PUBLIC_API_URL, but it is ${apiUrl}`);
 }
 
