@@ -107,11 +107,11 @@ test('a goal changes both players’ live ranking, and full time makes it final'
 
   await server.updateFeed(buildFeed(buildFinishedMatch('JPN-ESP', 2, 1)));
   await expectLeaderboard(robinPage, [
-    /^1\. Ana, 3 points, 1 exact · 0 right result$/,
+    /^1\. Ana, 3 points, 1 exact · 0 right results$/,
     /^2\. You, 0 points/,
   ]);
   await expectLeaderboard(anaPage, [
-    /^1\. You, 3 points, 1 exact · 0 right result$/,
+    /^1\. You, 3 points, 1 exact · 0 right results$/,
     /^2\. Robin, 0 points/,
   ]);
 });

@@ -32,7 +32,7 @@ test('acceptance 4: a new player’s exact score earns 3 points and an exact hit
 
   await server.updateFeed(buildFeed(buildFinishedMatch('JPN-ESP', 2, 1)));
 
-  await expect(getPointsSummary(page)).toHaveText('YOUR POINTS 3 1 exact · 0 right result', {
+  await expect(getPointsSummary(page)).toHaveText('YOUR POINTS 3 1 exact · 0 right results', {
     useInnerText: true,
   });
   await expect(getButton(page, /^Global rank, #1 of 2/)).toBeVisible();

@@ -17,15 +17,19 @@ import { SystemOverlay } from './SystemOverlay';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:8000';
 const notifier = createFakeNotifier();
 const shareSheet = createFakeShareSheet();
+const options = new URLSearchParams(globalThis.location?.search);
 
-if (globalThis.location?.search.includes('notifications=denied')) {
+if (options.get('notifications') === 'denied') {
   notifier.store.setState({ isGranted: false, grantsOnRequest: false });
 }
 
 const services: AppServices = {
   apiUrl,
   fetch,
-  device: nativeDevice,
+  device: {
+    ...nativeDevice,
+    getFontScale: () => Number(options.get('fontScale') ?? nativeDevice.getFontScale()),
+  },
   haptics: createFakeHaptics(),
   hornPlayer: createExpoHornPlayer(),
   networkMonitor: netInfoMonitor,

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { TRANSITION_MS } from '@ui/shared/theme/metrics';
 
@@ -27,8 +28,13 @@ export async function pressButtons(...names) {
   }
 }
 
+export function getPageTab(name) {
+  return screen.getByRole(Platform.select({ ios: 'button', android: 'tab' }), { name });
+}
+
 export async function openPage(name) {
-  await pressControl('tab', name);
+  const tab = getPageTab(name);
+  await runAndSettle(() => fireEvent.press(tab));
   await advanceTime(TRANSITION_MS);
 }
 

@@ -23,6 +23,7 @@ export async function renderApp({
   link = '',
   isSignedIn = false,
   isConnected = true,
+  fontScale = 1,
   responses = {},
   notifierState = {},
   wrapper = undefined,
@@ -41,6 +42,8 @@ export async function renderApp({
     device: {
       platform: 'ios',
       getLocale: () => ({ ...deviceLocale }),
+      getFontScale: () => fontScale,
+      onFontScaleChange: () => () => {},
       generateUuid: () => String(Math.random()),
     },
     haptics: createFakeHaptics(),

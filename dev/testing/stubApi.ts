@@ -13,7 +13,7 @@ function buildDefaultResponses() {
     'GET /matches': () => buildMatchList([buildMatch()]),
     'GET /teams': { teams: ['CIV', 'ESP', 'JPN'].map(id => ({ id, name: id })) },
     'GET /standings': { standings: [] },
-    'PUT /device': {},
+    'PUT /device': respondWithNoContent,
     'GET /device/kickoff-alerts': { alerts: [] },
     'GET /me': buildProfile(),
     'GET /me/challenge': buildChallenge(),
@@ -23,9 +23,9 @@ function buildDefaultResponses() {
       rows: [buildRankingRow('Daan', 1, 41), buildRankingRow('Robin', 2, 38)],
     },
     'GET /parties/office/invites': { invitations: [], rejected: [] },
-    'POST /auth/code/request': {},
+    'POST /auth/code/request': respondWithNoContent,
     'POST /auth/password': buildTokens(),
-    'POST /auth/sign-out': {},
+    'POST /auth/sign-out': respondWithNoContent,
   };
 }
 
@@ -65,6 +65,10 @@ export function createStubApi(overrides = {}) {
 
 export function respondWithError(status, code, headers = {}) {
   return () => Response.json({ code, message: code }, { status, headers });
+}
+
+export function respondWithNoContent() {
+  return new Response(null, { status: 204 });
 }
 
 export function respondWithMatches(...matches) {

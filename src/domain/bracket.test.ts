@@ -1,6 +1,6 @@
 import { buildMatch } from '@dev/testing/builders';
 
-import { buildBracketRounds } from './bracket';
+import { findCurrentRoundIndex, buildBracketRounds } from './bracket';
 
 function buildKnockoutMatch(providerId, stage, nextMatchProviderId = null) {
   return buildMatch('JPN-ESP', { providerId, stage, nextMatchProviderId });
@@ -26,3 +26,19 @@ test('puts matches whose winners meet next to each other', () => {
 
   expect(quarterFinals.matches.map(match => match.providerId)).toEqual(['b', 'c', 'a', 'unlinked']);
 });
+
+test.each([
+  ['live', 'scheduled', 0],
+  ['finished', 'scheduled', 1],
+  ['finished', 'finished', 1],
+])(
+  'with a %s semi-final and a %s final, the current round is %d',
+  (semiFinalStatus, finalStatus, expectedIndex) => {
+    const rounds = buildBracketRounds([
+      buildMatch('ARG-CRO', { stage: 'sf', status: semiFinalStatus }),
+      buildMatch('ARG-FRA', { stage: 'final', status: finalStatus }),
+    ]);
+
+    expect(findCurrentRoundIndex(rounds)).toBe(expectedIndex);
+  },
+);

@@ -1,5 +1,6 @@
 import type { Match, Stage } from '@data/api/generated/types.gen';
 
+import { isFinished } from './match';
 import { KNOCKOUT_STAGES } from './schedule';
 
 export type BracketRound = { stage: Stage; matches: Match[] };
@@ -24,4 +25,10 @@ export function buildBracketRounds(matches: Match[]): BracketRound[] {
     }
   }
   return rounds;
+}
+
+/** The first round that has a match to finish, or else the last round. */
+export function findCurrentRoundIndex(rounds: BracketRound[]): number {
+  const index = rounds.findIndex(round => !round.matches.every(isFinished));
+  return index === -1 ? rounds.length - 1 : index;
 }

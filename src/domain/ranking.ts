@@ -1,8 +1,8 @@
 import type { OutcomeCounts, PartyLeaderboardRow } from '@data/api/generated/types.gen';
 
-/** Rank 212 of 5,004 players is in the top 5%. */
-export function getTopPercent(rank: number, playerCount: number): number {
-  return Math.ceil((100 * rank) / playerCount);
+/** Rank 212 of 5,004 players is in the top 5%. Null without a rank, and in the lower half. */
+export function getTopPercent(rank: number | null, playerCount: number): number | null {
+  return rank !== null && rank <= playerCount / 2 ? Math.ceil((100 * rank) / playerCount) : null;
 }
 
 /** Shows the server's live rank and live points as each row's rank and total. */

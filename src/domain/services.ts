@@ -30,6 +30,9 @@ type DeviceLocale = {
 export type Device = {
   platform: DevicePlatform;
   getLocale(): DeviceLocale;
+  /** The system's text size, where 1 is the default. */
+  getFontScale(): number;
+  onFontScaleChange(listener: () => void): Unsubscribe;
   generateUuid(): string;
 };
 

@@ -17,6 +17,8 @@ test.each([
   'Ana Ruiz <ana@example.com>, Joris <joris@example.org>',
   '"Ruiz, Ana" <ana@example.com>; "Dijk, Joris van" <joris@example.org>',
   'Ana Ruiz\tana@example.com\nJ. van Dijk\tjoris@example.org',
+  '“Ruiz, Ana” <ana@example.com>, joris.dijk <joris@example.org>',
+  'A.de Vries\tana@example.com\nJ.van Dijk\tjoris@example.org',
   'ANA@example.com, ana@example.com, mailto:joris@example.org',
   'ana@example.com and joris@example.org.',
 ])('finds both addresses in %j', text => {

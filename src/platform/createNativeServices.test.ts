@@ -1,6 +1,6 @@
 import * as NetInfo from '@react-native-community/netinfo';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { Share } from 'react-native';
+import { Dimensions, Share } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import {
   getGenericPassword,
@@ -115,6 +115,15 @@ test('reads the device’s locale', () => {
     timeZone: 'Europe/Paris',
     uses24HourClock: true,
   });
+});
+
+test('reports a change of the system’s text size', () => {
+  const listener = jest.fn(services.device.getFontScale);
+  services.device.onFontScaleChange(listener);
+
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1.5 } });
+
+  expect(listener).toHaveReturnedWith(1.5);
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import { uuid } from 'expo-modules-core';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
 
 import type { Device } from '@domain/services';
@@ -11,5 +11,10 @@ export const nativeDevice: Device = {
     timeZone: getTimeZone(),
     uses24HourClock: uses24HourClock(),
   }),
+  getFontScale: () => Dimensions.get('window').fontScale,
+  onFontScaleChange(listener) {
+    const subscription = Dimensions.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
   generateUuid: () => uuid.v4(),
 };

@@ -57,13 +57,20 @@ test('registering again keeps the socket', () => {
   expect(sockets).toHaveLength(1);
 });
 
-test('acknowledges an alert that its handler has processed', async () => {
+test('passes an alert to its handler', async () => {
   const handleAlert = jest.fn();
   gateway.onMessage(handleAlert);
 
   await sockets[0].onmessage({ data: '{"key":"goal-1"}' });
 
   expect(handleAlert).toHaveBeenCalledWith({ key: 'goal-1' });
+});
+
+test('acknowledges an alert that its handler has processed', async () => {
+  gateway.onMessage(jest.fn());
+
+  await sockets[0].onmessage({ data: '{"key":"goal-1"}' });
+
   expect(sockets[0].sentMessages).toEqual(['{"acknowledgedKey":"goal-1"}']);
 });
 

@@ -92,3 +92,14 @@ test('aborts a request after 10 seconds', async () => {
 
   expect(handleFailure).toHaveReturnedWith(10_000);
 });
+
+test.each([
+  ['empty', '', 'application/json'],
+  ['a proxy’s page', '<h1>Welcome</h1>', 'text/html'],
+])('rejects a 200 whose body is %s', async (_description, body, contentType) => {
+  const { client } = await createSignedInClient({
+    'GET /me': () => new Response(body, { headers: { 'Content-Type': contentType } }),
+  });
+
+  await expect(getProfile({ client })).rejects.toThrow();
+});

@@ -19,6 +19,8 @@ export function createApiClient(
   const client = createClient({
     baseUrl: apiUrl,
     throwOnError: true,
+    parseAs: 'json',
+    responseValidator: rejectEmptyBody,
     auth: () => session.getTokens()?.accessToken,
     // The generated client always passes one Request.
     fetch: request => fetchWithRefresh(request as Request),
@@ -65,6 +67,13 @@ export function createApiClient(
   }
 
   return client;
+}
+
+/** On Android a connection lost after the headers yields an empty body, which parses as `{}`. */
+async function rejectEmptyBody(body: unknown): Promise<void> {
+  if (Object.keys(body ?? {}).length === 0) {
+    throw new Error('The response body is empty');
+  }
 }
 
 function isErrorResponse(value: unknown): value is ErrorResponse {

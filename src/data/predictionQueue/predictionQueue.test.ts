@@ -10,6 +10,7 @@ import {
   buildTokens,
 } from '@dev/testing/builders';
 import { makeEdit, SAVE, SAVED_RESULT } from '@dev/testing/queuedEdit';
+import { renderApp } from '@dev/testing/renderApp';
 import {
   failToConnect,
   hangUntilAborted,
@@ -34,6 +35,30 @@ test('sends an edit that was queued when the app was killed', async () => {
   expect(phone.api.getBodies(SAVE)).toMatchObject([
     { predictions: [{ matchId: 'JPN-ESP', homeGoals: 1, awayGoals: 0 }] },
   ]);
+});
+
+test('does not send an edit before it is persisted', async () => {
+  const phone = await renderApp({ isSignedIn: true, link: 'predict' });
+  phone.storage.setItem = () => new Promise(() => {});
+
+  await pressButtons('Increase: Japan');
+  await advanceTime(2000);
+
+  expect(phone.api.getRequests(SAVE)).toEqual([]);
+});
+
+test('starts and sends an edit on a full disk', async () => {
+  console.warn.mockImplementation(() => {});
+  const phone = await renderApp({ isSignedIn: true, responses: { [SAVE]: SAVED_RESULT } });
+  phone.killApp();
+  phone.storage.setItem = () => Promise.reject(new Error('The disk is full'));
+
+  await phone.launchApp('predict');
+  await pressButtons('Increase: Japan');
+  await advanceTime(1000);
+
+  console.warn.mockClear();
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
 });
 
 test('sends offline edits in the order they were made', async () => {

@@ -113,13 +113,9 @@ export async function loadPredictionQueue(
       const otherEdits = store
         .getState()
         .edits.filter(edit => edit.userId !== userId || edit.matchId !== matchId);
-      try {
-        await store.setState({
-          edits: [...otherEdits, { userId, matchId, homeGoals, awayGoals, editedAt }],
-        });
-      } catch (error) {
-        console.warn(`The edit for matchId=${matchId} is queued in memory only`, error);
-      }
+      await store.setState({
+        edits: [...otherEdits, { userId, matchId, homeGoals, awayGoals, editedAt }],
+      });
       scheduleSend(matchId, focusManager.isFocused() ? delayMs : 0);
     },
     dismissDiscardedEdit(dismissedEdit) {

@@ -8,6 +8,11 @@ import { respondWithError } from '@dev/testing/stubApi';
 describe('after a forced sign-out with a queued edit', () => {
   let phone;
 
+  function signInAsSecondUser() {
+    phone.api.responses['POST /auth/password'] = buildTokens('ana');
+    return signInWithPassword();
+  }
+
   beforeEach(async () => {
     const unauthorized = respondWithError(401, 'invalid_token');
     phone = await makeEdit({
@@ -31,8 +36,7 @@ describe('after a forced sign-out with a queued edit', () => {
   });
 
   test('the pager stops asking once another account has been used', async () => {
-    phone.api.responses['POST /auth/password'] = buildTokens('ana');
-    await signInWithPassword();
+    await signInAsSecondUser();
     await pressButtons('Back', 'Menu');
 
     await signOut();
@@ -41,12 +45,15 @@ describe('after a forced sign-out with a queued edit', () => {
     expect(screen.queryByText(/^You were signed out/)).toBeNull();
   });
 
-  test('a second account on the phone neither sends nor sees it', async () => {
-    phone.api.responses['POST /auth/password'] = buildTokens('ana');
-
-    await signInWithPassword();
+  test('a second account on the phone does not send it', async () => {
+    await signInAsSecondUser();
 
     expect(phone.api.getRequests(SAVE)).toHaveLength(1);
+  });
+
+  test('a second account on the phone does not see it', async () => {
+    await signInAsSecondUser();
+
     expect(screen.getByRole('adjustable', { name: 'Japan' })).toHaveAccessibilityValue({
       text: '–',
     });

@@ -11,6 +11,7 @@ import type { Preferences } from '@domain/preferences';
 import { computeRetryDelayMs } from '@domain/time';
 
 import { cacheKeys } from './cacheKeys';
+import { useProfileQuery } from './profile';
 import { useUserId } from './session';
 
 const NO_ALERTS: Alert[] = [];
@@ -44,7 +45,13 @@ export function useDeviceRegistration(): Alert[] | undefined {
     retry: (_previousFailureCount, error) => !isRefusal(error),
     retryDelay: computeRetryDelayMs,
   });
-  useEffect(() => registerDevice(settings), [registerDevice, settings, userId]);
+  // Another phone may have changed the account's settings, which this one must not overwrite.
+  const areSettingsCurrent = useProfileQuery().isFetchedAfterMount || userId === null;
+  useEffect(() => {
+    if (areSettingsCurrent) {
+      registerDevice(settings);
+    }
+  }, [areSettingsCurrent, registerDevice, settings, userId]);
   // Deleting an account deletes its devices, so the socket must authenticate again.
   useEffect(() => () => services.pushGateway.unregister(), [services, userId]);
 

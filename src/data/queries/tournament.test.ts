@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
-import { advanceTime, pressControl } from '@dev/testing/actions';
+import { runAndSettle, openPage, advanceTime } from '@dev/testing/actions';
 import {
   buildChallenge,
   buildFinishedMatch,
@@ -71,7 +72,7 @@ test('refreshes at once on foreground', async () => {
 test('refreshes points when the scoring of a result ends', async () => {
   const unscoredList = buildMatchList([buildFinishedMatch()], { isScoringPending: true });
   const phone = await renderApp({ isSignedIn: true, responses: { 'GET /matches': unscoredList } });
-  await pressControl('tab', 'Challenge');
+  await openPage('Challenge');
   phone.api.responses['GET /matches'] = () => buildMatchList(null);
   phone.api.responses['GET /me/challenge'] = buildChallenge({ points: 41 });
 
@@ -151,4 +152,12 @@ test('repeats a failed refresh of a leaderboard', async () => {
   await advanceTime(10_000);
 
   expect(screen.getByRole('button', { name: /44 points/ })).toBeOnTheScreen();
+});
+
+test('refreshes at once on a pull', async () => {
+  const phone = await renderLiveMatch();
+
+  await runAndSettle(() => fireEvent(screen.UNSAFE_getAllByType(RefreshControl)[0], 'refresh'));
+
+  expect(phone.api.getRequests('GET /matches')).toHaveLength(2);
 });

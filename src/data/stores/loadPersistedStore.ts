@@ -13,11 +13,16 @@ export async function loadPersistedStore<State>(
   name: string,
   initialState: State,
 ): Promise<PersistedStore<State>> {
+  // On a full disk the app keeps working from memory, and the next change writes everything.
+  const setItem: KeyValueStorage['setItem'] = (key, value) =>
+    storage
+      .setItem(key, value)
+      .catch((error: unknown) => console.warn(`Cannot write key=${key} to storage`, error));
   const store = createStore<State>()(
     persist(() => initialState, {
       name: `fanfare.${name}`,
       version: STORAGE_FORMAT_VERSION,
-      storage: createJSONStorage<State>(() => storage),
+      storage: createJSONStorage<State>(() => ({ ...storage, setItem })),
       skipHydration: true,
     }),
   );

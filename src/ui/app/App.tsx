@@ -32,7 +32,7 @@ export function App({ services }: { services: AppServices }): ReactNode {
     <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <AppSizeProvider>
+        <AppSizeProvider device={services.device}>
           {appData && canRenderText && <LoadedApp appData={appData} />}
         </AppSizeProvider>
       </SafeAreaProvider>

@@ -1,17 +1,28 @@
-import { getButtonLabels } from '@dev/testing/actions';
-import { buildMatch } from '@dev/testing/builders';
+import { screen } from '@testing-library/react-native';
+
+import { getButtonLabels, pressButtons } from '@dev/testing/actions';
+import { buildChallenge } from '@dev/testing/builders';
 import { renderApp } from '@dev/testing/renderApp';
-import { respondWithMatches } from '@dev/testing/stubApi';
 
-test('replaces a crashed screen with a retry', async () => {
+let phone;
+
+beforeEach(async () => {
   console.error.mockImplementation(() => {});
-  const malformedMatch = buildMatch('JPN-ESP', { goals: null });
-
-  await renderApp({
-    link: 'match/JPN-ESP',
-    responses: { 'GET /matches': respondWithMatches(malformedMatch) },
+  phone = await renderApp({
+    isSignedIn: true,
+    responses: { 'GET /me/challenge': buildChallenge({ invitations: null }) },
   });
-
   console.error.mockClear();
+});
+
+test('replaces a crashed screen with a retry', () => {
   expect(getButtonLabels(/./)).toEqual(['Try again']);
+});
+
+test('the retry discards the cached response that caused the crash', async () => {
+  phone.api.responses['GET /me/challenge'] = buildChallenge();
+
+  await pressButtons('Try again');
+
+  expect(screen.getByRole('button', { name: /^Japan against Spain/ })).toBeOnTheScreen();
 });

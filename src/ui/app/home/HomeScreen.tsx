@@ -24,7 +24,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
           <Typography
             role="heading"
             variant="title"
-            allowFontScaling={false}
+            maxScale={1}
             numberOfLines={1}
             style={styles.wordmark}
           >

@@ -17,6 +17,8 @@ import { useTheme } from '@ui/shared/theme/useTheme';
 export const PAGE_NAMES: ('now' | 'results' | 'challenge')[] = ['now', 'results', 'challenge'];
 
 const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+// VoiceOver has no trait for `tab`, and reads a button in a tab bar as one.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const DOT_SIZE = 6;
 const SELECTED_DOT_WIDTH = 22;
 
@@ -33,7 +35,7 @@ export function PagerTabs({ progress, selectedIndex, onSelect }: PagerTabsProps)
       {PAGE_NAMES.map((pageName, index) => (
         <Touchable
           key={pageName}
-          role="tab"
+          role={TAB_ROLE}
           label={t(`home.${pageName}`)}
           aria-selected={index === selectedIndex}
           onPress={() => onSelect(index)}
@@ -42,7 +44,7 @@ export function PagerTabs({ progress, selectedIndex, onSelect }: PagerTabsProps)
           <Typography
             variant="strong"
             color={index === selectedIndex ? 'text' : 'muted'}
-            maxFontSizeMultiplier={1.15}
+            maxScale={1.15}
             numberOfLines={1}
           >
             {t(`home.${pageName}`)}

@@ -1,17 +1,25 @@
+import { useSyncExternalStore, useMemo } from 'react';
 import { createContext, type PropsWithChildren, type ReactNode, use, useState } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { type Device } from '@domain/services';
+
 import { Column } from './Flex';
 
-type AppSize = { width: number; height: number };
+type AppSize = { width: number; height: number; fontScale: number };
 
-const AppSizeContext = createContext<AppSize>({ width: 0, height: 0 });
+const AppSizeContext = createContext<AppSize>({ width: 0, height: 0, fontScale: 1 });
 
-/** Measures the app's root view, which can be smaller than the window. */
-export function AppSizeProvider({ children }: PropsWithChildren): ReactNode {
-  const [size, setSize] = useState<AppSize>(useSafeAreaFrame());
+/** Provides the text size, and the size of the root view, which can be smaller than the window. */
+export function AppSizeProvider({
+  device,
+  children,
+}: PropsWithChildren<{ device: Device }>): ReactNode {
+  const [{ width, height }, setFrame] = useState(useSafeAreaFrame());
+  const fontScale = useSyncExternalStore(device.onFontScaleChange, device.getFontScale);
+  const size = useMemo(() => ({ width, height, fontScale }), [fontScale, height, width]);
   return (
-    <Column fill gap="none" onLayout={event => setSize(event.nativeEvent.layout)}>
+    <Column fill gap="none" onLayout={event => setFrame(event.nativeEvent.layout)}>
       <AppSizeContext value={size}>{children}</AppSizeContext>
     </Column>
   );

@@ -27,7 +27,7 @@ export function Avatar({ userId, name, size = 'sm' }: AvatarProps): ReactNode {
         { width: diameter, height: diameter, backgroundColor: selectColor(userId) },
       ]}
     >
-      <Typography variant={textVariant} color="onAvatar" allowFontScaling={false}>
+      <Typography variant={textVariant} color="onAvatar" maxScale={1}>
         {[...name].slice(0, 2).join('').toUpperCase()}
       </Typography>
     </View>

@@ -8,7 +8,7 @@ import { useTheme } from '@ui/shared/theme/useTheme';
 
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
-import { TextButton } from './TextButton';
+import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
 type BannerProps = { icon: IconName; text: string; action?: { label: string; onPress(): void } };
@@ -22,7 +22,13 @@ export function Banner({ icon, text, action }: BannerProps): ReactNode {
       <Typography variant="captionStrong" color="accent" fill style={styles.text}>
         {text}
       </Typography>
-      {action && <TextButton color="text" {...action} />}
+      {action && (
+        <Touchable role="button" label={action.label} onPress={() => action.onPress()}>
+          <Typography variant="captionStrong" color="accent" align="right" style={styles.action}>
+            {action.label}
+          </Typography>
+        </Touchable>
+      )}
     </Row>
   );
 }
@@ -43,5 +49,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.sm,
   },
   banner: { paddingHorizontal: SPACING.md, borderRadius: RADII.control },
+  action: { textDecorationLine: 'underline' },
   text: { paddingVertical: SPACING.sm },
 });

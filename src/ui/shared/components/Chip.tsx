@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { RADII, SPACING } from '@ui/shared/theme/metrics';
@@ -9,9 +10,21 @@ import { Row } from './Flex';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-type ChipProps = { label: string; isSelected: boolean; onPress(): void; textVariant?: TextVariant };
+type ChipProps = {
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+  textVariant?: TextVariant;
+  style?: StyleProp<ViewStyle>;
+};
 
-export function Chip({ label, isSelected, onPress, textVariant = 'label' }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  textVariant = 'label',
+  style,
+}: ChipProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -19,7 +32,11 @@ export function Chip({ label, isSelected, onPress, textVariant = 'label' }: Chip
       label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, { backgroundColor: isSelected ? colors.primary : colors.control }]}
+      style={[
+        styles.chip,
+        { backgroundColor: isSelected ? colors.primary : colors.control },
+        style,
+      ]}
     >
       <Typography
         variant={textVariant}
@@ -45,7 +62,7 @@ export function ChipScroller({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, paddingHorizontal: SPACING.md, borderRadius: RADII.control },
+  chip: { paddingHorizontal: SPACING.md, borderRadius: RADII.control },
   scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   scrollerContent: { paddingHorizontal: SPACING.lg },
 });

@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsOffline } from '@data/queries/connection';
 import type { Mutation } from '@data/queries/session';
 import { hasValidLength, type LengthRange, normalizeName } from '@domain/textInput';
 import { formatError } from '@ui/shared/i18n/formatText';
@@ -35,6 +36,7 @@ export function NameForm({
   ...screenProps
 }: NameFormProps): ReactNode {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const [text, setText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const name = normalizeName(text);
@@ -62,7 +64,7 @@ export function NameForm({
           placeholder={placeholder}
           value={text}
           onChangeText={setText}
-          onSubmitEditing={submitName}
+          onSubmitEditing={isOffline ? undefined : submitName}
           errorMessage={
             hasSubmitted && !isValid
               ? t('common.lengthHint', length)

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { isRefusal } from '@data/api/ApiError';
 import { formatError } from '@ui/shared/i18n/formatText';
 
+import { useAppNavigation } from '../routes';
 import { Column } from './Flex';
 import { ScrollBody } from './ScrollBody';
 import { StateView } from './StateView';
@@ -32,7 +33,9 @@ export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Da
 /** The loading, offline and error states of a query without data. */
 export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const retryAction = { label: t('common.tryAgain'), onPress: query.refetch };
+  const backAction = { label: t('common.goBack'), onPress: navigation.goBack };
 
   if (query.isPaused) {
     return (
@@ -49,6 +52,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
         icon="lock-outline"
         title={t('connection.unavailable')}
         message={formatError(t, query.error)}
+        action={query.error.status === 404 && navigation.canGoBack() ? backAction : retryAction}
       />
     );
   }

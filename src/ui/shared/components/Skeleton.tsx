@@ -8,10 +8,10 @@ import { Card, ListCard } from './Card';
 import { Column, Row } from './Flex';
 import { LIST_ITEM_STYLE } from './ListItem';
 
-type PlaceholderProps = { width?: DimensionValue; height: number };
+type PlaceholderProps = { width?: DimensionValue; height: number; radius?: number };
 
 /** Without a `width`, it takes the remaining space of a row. */
-function Placeholder({ width, height }: PlaceholderProps): ReactNode {
+export function Placeholder({ width, height, radius = height / 2 }: PlaceholderProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View
@@ -19,14 +19,14 @@ function Placeholder({ width, height }: PlaceholderProps): ReactNode {
         width,
         height,
         flexGrow: width ? 0 : 1,
-        borderRadius: height / 2,
+        borderRadius: radius,
         backgroundColor: colors.control,
       }}
     />
   );
 }
 
-export function HeroSkeleton(): ReactNode {
+export function MatchHeroSkeleton(): ReactNode {
   return (
     <Card gap="lg">
       <Placeholder width="35%" height={14} />
@@ -73,15 +73,18 @@ export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }): ReactNode
   );
 }
 
-export function HeroListSkeleton(): ReactNode {
+/** A flag or an avatar above a name. */
+export function ProfileHeroSkeleton(): ReactNode {
   return (
-    <>
-      <HeroSkeleton />
-      <ListSkeleton rowCount={4} />
-    </>
+    <Card align="center" style={styles.profile}>
+      <Placeholder width={FLAG_SIZES.lg} height={FLAG_SIZES.lg} />
+      <Placeholder width="35%" height={24} />
+      <Placeholder width="55%" height={14} />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  profile: { paddingVertical: SPACING.xl },
   matchRow: { paddingVertical: SPACING.md },
 });

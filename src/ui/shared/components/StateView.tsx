@@ -22,7 +22,7 @@ type StateViewProps = {
 export function StateView({ icon, title, message, action }: StateViewProps): ReactNode {
   return (
     <Card align="center" style={styles.card}>
-      <Tile tone="primary" isLarge>
+      <Tile tone="primary" isLarge isRound>
         <Icon name={icon} size="lg" color="primary" />
       </Tile>
       <Column gap="xs">

@@ -9,8 +9,6 @@ import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
 type StepperProps = {
   label: string;
   /** Undefined shows a dash. */
@@ -32,6 +30,8 @@ export function Stepper({
   const { t } = useTranslation();
   const { haptics } = useAppData().services;
   const valueText = String(value ?? '–');
+  const increaseLabel = t('common.increase', { name: label });
+  const decreaseLabel = t('common.decrease', { name: label });
 
   function applyStep(step: number): void {
     const isInRange = value === undefined || (value + step >= 0 && value + step <= max);
@@ -59,7 +59,10 @@ export function Stepper({
       aria-label={label}
       aria-disabled={isDisabled}
       aria-valuetext={valueText}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      accessibilityActions={[
+        { name: 'increment', label: increaseLabel },
+        { name: 'decrement', label: decreaseLabel },
+      ]}
       onAccessibilityAction={event =>
         applyStep(event.nativeEvent.actionName === 'increment' ? 1 : -1)
       }
@@ -69,7 +72,7 @@ export function Stepper({
       <Row gap={isLarge ? 'sm' : 'none'}>
         <IconButton
           icon="minus"
-          label={t('common.decrease', { name: label })}
+          label={decreaseLabel}
           onPress={() => applyStep(-1)}
           style={buttonStyle}
         />
@@ -77,7 +80,7 @@ export function Stepper({
         <IconButton
           isPrimary
           icon="plus"
-          label={t('common.increase', { name: label })}
+          label={increaseLabel}
           onPress={() => applyStep(1)}
           style={buttonStyle}
         />

@@ -5,12 +5,16 @@ import type { ColorName } from '@ui/shared/theme/colors';
 import { TEXT_VARIANTS, type TextVariant } from '@ui/shared/theme/typography';
 import { useTheme } from '@ui/shared/theme/useTheme';
 
+import { useAppSize } from './AppSizeProvider';
+
 export type TypographyProps = TextProps & {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
   /** Takes the remaining width of a row. */
   fill?: boolean;
+  /** Replaces the variant's limit on the system's text size. */
+  maxScale?: number;
 };
 
 export function Typography({
@@ -18,16 +22,20 @@ export function Typography({
   color = 'text',
   align,
   fill,
+  maxScale = TEXT_VARIANTS[variant].maxScale,
   style,
   ...props
 }: TypographyProps): ReactNode {
   const { colors } = useTheme();
-  const { maxScale, style: variantStyle } = TEXT_VARIANTS[variant];
+  const { fontSize, lineHeight, style: variantStyle } = TEXT_VARIANTS[variant];
+  const scale = Math.min(useAppSize().fontScale, maxScale);
   return (
     <Text
-      maxFontSizeMultiplier={maxScale}
+      // Android applies `maxFontSizeMultiplier` to the font size but not to the line height.
+      allowFontScaling={false}
       style={[
         variantStyle,
+        { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
         { color: colors[color], textAlign: align },
         fill ? styles.fill : styles.shrink,
         style,

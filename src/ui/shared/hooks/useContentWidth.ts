@@ -1,5 +1,3 @@
-import { useWindowDimensions } from 'react-native';
-
 import { useAppSize } from '@ui/shared/components/AppSizeProvider';
 
 const COMPACT_WIDTH = 380;
@@ -10,7 +8,8 @@ type Breakpoints = { isCompact: boolean; isNarrow: boolean; isVeryNarrow: boolea
 
 /** Compares the screen's width, divided by the system's text scale, with the breakpoints. */
 export function useContentWidth(): Breakpoints {
-  const scaledWidth = useAppSize().width / useWindowDimensions().fontScale;
+  const { width, fontScale } = useAppSize();
+  const scaledWidth = width / fontScale;
   return {
     isCompact: scaledWidth < COMPACT_WIDTH,
     isNarrow: scaledWidth < NARROW_WIDTH,

@@ -52,9 +52,20 @@ test.each([
 });
 
 test.each([
+  [0, '0 min'],
   [59, '59 min'],
+  [60, '1 h'],
+  [1441, '1 d'],
   [1124, '18 h 44 min'],
   [2564, '1 d 18 h'],
 ])('formats %d minutes as %s', (minutes, expected) => {
   expect(createFormatter().formatDuration(minutes)).toBe(expected);
+});
+
+test.each([
+  ['en', '2nd'],
+  ['es', '2º'],
+  ['nl', '2de'],
+])('formats an ordinal in %s', (language, expected) => {
+  expect(createFormatter({ language }).formatOrdinal(2)).toBe(expected);
 });

@@ -26,6 +26,8 @@ export type DateFormatter = {
   formatPastTime(timestamp: Timestamp): string;
   /** "18 h 44 min" */
   formatDuration(totalMinutes: number): string;
+  /** "2nd". Moment has the ordinal rules that Hermes lacks. */
+  formatOrdinal(value: number): string;
 };
 
 type DateFormatterOptions = {
@@ -86,12 +88,15 @@ export function createDateFormatter({
       const time = formatTime(timestamp);
       return countDaysFromToday(timestamp) === 0 ? time : `${formatDate(timestamp)}, ${time}`;
     },
+    formatOrdinal: value => moment.localeData(language).ordinal(value),
     formatDuration(totalMinutes) {
-      const parts = splitMinutes(totalMinutes);
-      if (parts.days > 0) {
-        return t('time.durationDays', parts);
-      }
-      return t(parts.hours > 0 ? 'time.durationHours' : 'time.durationMinutes', parts);
+      const { days, hours, minutes } = splitMinutes(totalMinutes);
+      const parts = [
+        days > 0 && t('time.durationDays', { days }),
+        hours > 0 && t('time.durationHours', { hours }),
+        days === 0 && (minutes > 0 || hours === 0) && t('time.durationMinutes', { minutes }),
+      ];
+      return parts.filter(Boolean).join(' ');
     },
   };
 }

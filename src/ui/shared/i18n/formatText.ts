@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { ApiError } from '@data/api/ApiError';
+import { type RankingRow } from '@data/api/generated/types.gen';
 
 type OptionalText = string | false | null | undefined;
 
@@ -21,6 +22,14 @@ export function formatSigned(value: number): string {
 /** "+3 points" */
 export function formatEarnedPoints(t: TFunction, points: number): string {
   return (points > 0 ? '+' : '') + t('common.points', { count: points });
+}
+
+/** "7 exact · 17 right results" */
+export function formatHits(
+  t: TFunction,
+  { exactHits, resultHits }: Pick<RankingRow, 'exactHits' | 'resultHits'>,
+): string {
+  return t('challenge.hits', { exactHits, count: resultHits });
 }
 
 export function formatRank(rank: number | null): string {

@@ -13,7 +13,10 @@ import { TEAM_CATALOG } from '@ui/shared/matches/teamCatalog';
 
 export type MatchFormatter = {
   getTeamName(teamId: string | null): string;
+  /** "Group E" or "Quarter-final", for one match. */
   formatStage(match: StageFilter): string;
+  /** "Group E" or "Quarter-finals", for all matches of a stage. */
+  formatRound(filter: StageFilter): string;
   /** "Japan 2–1 Spain", or "Japan against Spain" without a score. */
   formatResult(match: MatchScore): string;
   /** "Argentina win 4–2 on penalties", or an empty string without a shoot-out winner. */
@@ -48,6 +51,8 @@ export function createMatchFormatter(
     getTeamName,
     formatStage: ({ stage, groupCode }) =>
       stage === 'group' && groupCode ? t('match.group', { code: groupCode }) : t(`stages.${stage}`),
+    formatRound: ({ stage, groupCode }) =>
+      groupCode ? t('match.group', { code: groupCode }) : t(`rounds.${stage}`),
     formatResult({ homeTeamId, awayTeamId, homeScore, awayScore }) {
       const [home, away] = [getTeamName(homeTeamId), getTeamName(awayTeamId)];
       return homeScore === null

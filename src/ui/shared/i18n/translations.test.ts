@@ -8,7 +8,7 @@ import { nl } from './nl';
 function listPlaceholders(translation) {
   return Object.entries(translation).flatMap(([section, texts]) =>
     Object.entries(texts).map(
-      ([key, text]) => `${section}.${key}: ${text.match(/{{\w+}}/g)?.sort()}`,
+      ([key, text]) => `${section}.${key}: ${text.match(/{{\w+}}|<\w+\/>/g)?.sort()}`,
     ),
   );
 }

@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { Match } from '@data/api/generated/types.gen';
 import { QueryView } from '@ui/shared/components/QueryView';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
-import { HeroListSkeleton } from '@ui/shared/components/Skeleton';
 import { StateView } from '@ui/shared/components/StateView';
+
+import { ListSkeleton, MatchHeroSkeleton } from '../components/Skeleton';
+import { useCalendarAction } from '../hooks/useCalendarAction';
 
 type MatchQueryViewProps = {
   query: UseQueryResult<Match | null>;
@@ -15,8 +17,15 @@ type MatchQueryViewProps = {
 
 export function MatchQueryView({ query, children }: MatchQueryViewProps): ReactNode {
   const { t } = useTranslation();
+  const calendarAction = useCalendarAction();
+  const skeleton = (
+    <>
+      <MatchHeroSkeleton />
+      <ListSkeleton rowCount={3} />
+    </>
+  );
   return (
-    <QueryView query={query} skeleton={<HeroListSkeleton />}>
+    <QueryView query={query} skeleton={skeleton}>
       {match => (
         <ScrollBody>
           {match ? (
@@ -26,6 +35,7 @@ export function MatchQueryView({ query, children }: MatchQueryViewProps): ReactN
               icon="soccer-field"
               title={t('connection.unavailable')}
               message={t('errors.match_not_found')}
+              action={calendarAction}
             />
           )}
         </ScrollBody>

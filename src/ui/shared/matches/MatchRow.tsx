@@ -5,7 +5,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import type { Match } from '@data/api/generated/types.gen';
 import { useIsOpen } from '@data/stores/useServerTime';
-import { formatMatchScore, formatScore, isFinished } from '@domain/match';
+import { isLive, formatMatchScore, formatScore, isFinished } from '@domain/match';
 import { Badge, type BadgeProps } from '@ui/shared/components/Badge';
 import { Row } from '@ui/shared/components/Flex';
 import { PopOnChange } from '@ui/shared/components/PopOnChange';
@@ -30,12 +30,15 @@ type MatchRowProps = {
   caption: string;
   /** Shown instead of the user's own prediction. */
   badge?: BadgeProps;
+  /** Adds what the user's prediction earns during play, which usually takes another line. */
+  showsLivePoints?: boolean;
 };
 
 export const MatchRow = memo(function MatchRow({
   match,
   caption,
   badge,
+  showsLivePoints,
 }: MatchRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -47,7 +50,9 @@ export const MatchRow = memo(function MatchRow({
   const predictionBadge = usePredictionBadge(match, canPredict);
 
   const shownStatusBadge = isFinished(match) ? undefined : statusBadge;
-  const shownBadge = badge ?? predictionBadge;
+  const shownBadge = isLive(match) && !showsLivePoints ? undefined : (badge ?? predictionBadge);
+  const isKickoffVoid =
+    match.status === 'cancelled' || (match.status === 'postponed' && !canPredict);
   const score = formatMatchScore(match);
   const time = formatTime(match.kickoffUtc);
   const details = joinDetails(caption, formatDecider(t, match));
@@ -72,7 +77,8 @@ export const MatchRow = memo(function MatchRow({
           <Typography
             variant={score || time.length <= MAX_LARGE_TIME_LENGTH ? 'number' : 'numberSmall'}
             align="center"
-            style={styles.score}
+            color={isKickoffVoid ? 'muted' : 'text'}
+            style={[styles.score, isKickoffVoid && styles.struckThrough]}
           >
             {score ?? time}
           </Typography>
@@ -116,5 +122,6 @@ const styles = StyleSheet.create({
   },
   compactRow: { paddingHorizontal: SPACING.xs },
   score: { minWidth: 58 },
+  struckThrough: { textDecorationLine: 'line-through' },
   details: { minHeight: SPACING.xl },
 });

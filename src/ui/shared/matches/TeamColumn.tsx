@@ -15,7 +15,7 @@ export function TeamColumn({
   return (
     <Column fill align="center">
       <Flag teamId={teamId} size={flagSize} />
-      <TeamName teamId={teamId} variant="strong" align="center" />
+      <TeamName teamId={teamId} variant="strong" color="text" align="center" />
     </Column>
   );
 }

@@ -22,7 +22,12 @@ export function TeamName({
   const name = useLocale().getTeamName(teamId);
   const hasLongWord = name.split(/[ -]/).some(word => word.length > maxWordLength);
   return (
-    <Typography variant={isCompact ? 'captionStrong' : variant} numberOfLines={2} {...props}>
+    <Typography
+      variant={isCompact ? 'captionStrong' : variant}
+      color={teamId === null ? 'muted' : 'text'}
+      numberOfLines={2}
+      {...props}
+    >
       {isVeryNarrow || (isNarrow && hasLongWord) ? (teamId ?? t('match.undecidedShort')) : name}
     </Typography>
   );

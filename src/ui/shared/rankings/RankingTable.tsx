@@ -12,7 +12,7 @@ import { Touchable } from '@ui/shared/components/Touchable';
 import { Typography } from '@ui/shared/components/Typography';
 import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
 import { usePlayerName } from '@ui/shared/hooks/usePlayerName';
-import { formatRank, formatSigned, joinPhrases } from '@ui/shared/i18n/formatText';
+import { formatRank, formatSigned, joinPhrases, formatHits } from '@ui/shared/i18n/formatText';
 import { SPACING, TRANSITION_MS } from '@ui/shared/theme/metrics';
 import { useTheme } from '@ui/shared/theme/useTheme';
 
@@ -63,7 +63,7 @@ export function RankingTableRow({
   const label = joinPhrases(
     row.rank === null ? name : `${row.rank}. ${name}`,
     t('common.points', { count: row.points }),
-    t('challenge.hits', row),
+    formatHits(t, row),
     livePoints && t('prediction.asItStands', { points: livePoints }),
   );
 

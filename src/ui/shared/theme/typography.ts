@@ -7,7 +7,7 @@ export const FONT_FILES = {
   'BarlowCondensed-Bold': require('@assets/fonts/BarlowCondensed-Bold.ttf'),
 };
 
-type TextVariantSpec = { style: TextStyle; maxScale: number };
+type TextVariantSpec = { fontSize: number; lineHeight: number; maxScale: number; style: TextStyle };
 
 function defineText(
   fontFamily: keyof typeof FONT_FILES,
@@ -16,7 +16,7 @@ function defineText(
   maxScale: number,
   extraStyle?: TextStyle,
 ): TextVariantSpec {
-  return { style: { fontFamily, fontSize, lineHeight, ...extraStyle }, maxScale };
+  return { fontSize, lineHeight, maxScale, style: { fontFamily, ...extraStyle } };
 }
 
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };

@@ -10,7 +10,7 @@ import { SPACING } from '@ui/shared/theme/metrics';
 
 const MIN_HEIGHT_WITH_ICON = 780;
 
-type FormIntroProps = { icon: IconName; title: string; message: string };
+type FormIntroProps = { icon: IconName; title: string; message: ReactNode };
 
 export function FormIntro({ icon, title, message }: FormIntroProps): ReactNode {
   // On a small screen the keyboard leaves no room for the icon above the field.

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 
 import { useAppData } from '@data/appData';
 import { useCodeSignIn, useRequestCode, useUserId } from '@data/queries/session';
@@ -11,6 +11,7 @@ import { ErrorText } from '@ui/shared/components/ErrorText';
 import { Screen } from '@ui/shared/components/Screen';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
 import { TextButton } from '@ui/shared/components/TextButton';
+import { Typography } from '@ui/shared/components/Typography';
 import { formatError } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import type { ScreenProps } from '@ui/shared/routes';
@@ -51,7 +52,12 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
         <FormIntro
           icon="email-fast-outline"
           title={t('signIn.codeTitle')}
-          message={t('signIn.codeHint', { email })}
+          message={
+            <Trans
+              i18nKey="signIn.codeHint"
+              components={{ email: <Typography variant="strong">{email}</Typography> }}
+            />
+          }
         />
         <CodeInput code={code} hasError={signIn.isError} onChange={changeCode} />
         <ErrorText message={formatError(t, signIn.error)} />

@@ -31,6 +31,14 @@ test('requests a code for the trimmed address in the app’s language', async ()
   ]);
 });
 
+test('names the address that the code was sent to', async () => {
+  await requestCode({}, "o'brien&co@example.com");
+
+  expect(
+    screen.getByText(/^We sent a 6-digit code to o'brien&co@example\.com\. /),
+  ).toBeOnTheScreen();
+});
+
 test('explains an incomplete address', async () => {
   await requestCode({}, 'robin@example');
 
@@ -85,6 +93,14 @@ test('Back skips the completed sign-in screens', async () => {
   await pressButtons('Skip for now', 'Back');
 
   expect(screen.getByRole('heading', { name: 'Group E' })).toBeOnTheScreen();
+});
+
+test('tells a new account that other players see its name', async () => {
+  await requestCode(NEW_ACCOUNT);
+
+  await enterText('Sign-in code', '123456');
+
+  expect(screen.getByText('Other players see this name on leaderboards.')).toBeOnTheScreen();
 });
 
 test('a new account chooses its display name', async () => {

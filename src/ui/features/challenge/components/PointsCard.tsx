@@ -16,7 +16,7 @@ import { Icon } from '@ui/shared/components/Icon';
 import { ProgressBar } from '@ui/shared/components/ProgressBar';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { Typography } from '@ui/shared/components/Typography';
-import { joinDetails, joinPhrases } from '@ui/shared/i18n/formatText';
+import { formatHits, joinDetails, joinPhrases } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import { useAppNavigation } from '@ui/shared/routes';
 import { RADII, SPACING } from '@ui/shared/theme/metrics';
@@ -41,7 +41,7 @@ export function PointsCard({ challenge }: { challenge: Challenge }): ReactNode {
             {challenge.points}
           </Typography>
           <Typography variant="caption" color="onHeroMuted">
-            {t('challenge.hits', challenge)}
+            {formatHits(t, challenge)}
           </Typography>
         </Column>
         <GlobalRankButton challenge={challenge} />
@@ -90,10 +90,10 @@ function GlobalRankButton({
   const { language } = useLocale();
   const navigation = useAppNavigation();
   const rank = globalRank === null ? '–' : `#${globalRank.toLocaleString(language)}`;
+  const percent = getTopPercent(globalRank, playerCount);
   const details = joinDetails(
     t('challenge.ofPlayers', { total: playerCount.toLocaleString(language) }),
-    globalRank !== null &&
-      t('challenge.topPercent', { percent: getTopPercent(globalRank, playerCount) }),
+    percent !== null && t('challenge.topPercent', { percent }),
   );
 
   return (

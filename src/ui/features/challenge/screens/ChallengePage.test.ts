@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getButtonLabels, openPage, pressButtons } from '@dev/testing/actions';
 import { buildChallenge, buildChallengeParty, buildRankingRow } from '@dev/testing/builders';
 import { renderApp } from '@dev/testing/renderApp';
-import { respondWithError } from '@dev/testing/stubApi';
+import { respondWithNoContent, respondWithError } from '@dev/testing/stubApi';
 
 const INVITATION = {
   id: 'invitation',
@@ -57,7 +57,10 @@ test.each([
 
 test.each(['Accept', 'Decline'])('tapping %s twice sends one answer', async action => {
   const requestLine = `POST /invites/invitation/${action.toLowerCase()}`;
-  const phone = await renderChallenge({ invitations: [INVITATION] }, { [requestLine]: {} });
+  const phone = await renderChallenge(
+    { invitations: [INVITATION] },
+    { [requestLine]: respondWithNoContent },
+  );
 
   await pressButtons(action, action);
 

@@ -4,8 +4,8 @@ import { useChallengeQuery } from '@data/queries/rankings';
 import { useUserId } from '@data/queries/session';
 import { QueryView } from '@ui/shared/components/QueryView';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
-import { HeroListSkeleton } from '@ui/shared/components/Skeleton';
 
+import { ChallengeSkeleton } from '../components/ChallengeSkeleton';
 import { InvitationCard } from '../components/InvitationCard';
 import { PartyList } from '../components/PartyList';
 import { PointsCard } from '../components/PointsCard';
@@ -25,7 +25,7 @@ function PlayerOverview({ isVisible }: { isVisible: boolean }): ReactNode {
   }, [isVisible, refetch]);
 
   return (
-    <QueryView query={challengeQuery} skeleton={<HeroListSkeleton />}>
+    <QueryView query={challengeQuery} skeleton={<ChallengeSkeleton />}>
       {challenge => (
         <ScrollBody>
           <PointsCard challenge={challenge} />

@@ -6,8 +6,8 @@ import { ListCard } from '@ui/shared/components/Card';
 import { QueryView } from '@ui/shared/components/QueryView';
 import { Screen } from '@ui/shared/components/Screen';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
-import { HeroListSkeleton } from '@ui/shared/components/Skeleton';
 import { Podium } from '@ui/shared/rankings/Podium';
+import { RankingSkeleton } from '@ui/shared/rankings/RankingSkeleton';
 import { RankingTable, RankingTableRow } from '@ui/shared/rankings/RankingTable';
 
 export function GlobalRankingScreen(): ReactNode {
@@ -26,7 +26,7 @@ export function GlobalRankingScreen(): ReactNode {
         )
       }
     >
-      <QueryView query={leaderboardQuery} skeleton={<HeroListSkeleton />}>
+      <QueryView query={leaderboardQuery} skeleton={<RankingSkeleton />}>
         {({ rows }) => (
           <ScrollBody>
             <Podium rows={rows} />

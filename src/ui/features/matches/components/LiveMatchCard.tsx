@@ -9,7 +9,7 @@ import { Badge } from '@ui/shared/components/Badge';
 import { Row } from '@ui/shared/components/Flex';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { Typography } from '@ui/shared/components/Typography';
-import { joinPhrases } from '@ui/shared/i18n/formatText';
+import { joinDetails, joinPhrases } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import { usePredictionStateBadge, useStatusBadge } from '@ui/shared/matches/badges';
 import { GlowCard } from '@ui/shared/matches/GlowCard';
@@ -17,13 +17,11 @@ import { Scoreboard } from '@ui/shared/matches/Scoreboard';
 import { useAppNavigation } from '@ui/shared/routes';
 import { SPACING } from '@ui/shared/theme/metrics';
 
-import { useStageAndTimeFormatter } from '../hooks/useStageAndTimeFormatter';
-
 export const LiveMatchCard = memo(function LiveMatchCard({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatResult } = useLocale();
-  const caption = useStageAndTimeFormatter()(match);
+  const { formatResult, formatStage, formatTime } = useLocale();
+  const caption = joinDetails(formatStage(match), formatTime(match.kickoffUtc));
   const statusBadge = useStatusBadge(match);
   const prediction = useOwnPrediction(match.id);
   const stateBadge = usePredictionStateBadge(prediction);

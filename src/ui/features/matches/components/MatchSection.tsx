@@ -5,9 +5,19 @@ import { ListCard } from '@ui/shared/components/Card';
 import { Section } from '@ui/shared/components/Section';
 import { MatchRow } from '@ui/shared/matches/MatchRow';
 
-type MatchSectionProps = { title: string; matches: Match[]; formatCaption(match: Match): string };
+type MatchSectionProps = {
+  title: string;
+  matches: Match[];
+  formatCaption(match: Match): string;
+  showsLivePoints?: boolean;
+};
 
-export function MatchSection({ title, matches, formatCaption }: MatchSectionProps): ReactNode {
+export function MatchSection({
+  title,
+  matches,
+  formatCaption,
+  showsLivePoints,
+}: MatchSectionProps): ReactNode {
   if (matches.length === 0) {
     return null;
   }
@@ -15,7 +25,12 @@ export function MatchSection({ title, matches, formatCaption }: MatchSectionProp
     <Section title={title}>
       <ListCard>
         {matches.map(match => (
-          <MatchRow key={match.id} match={match} caption={formatCaption(match)} />
+          <MatchRow
+            key={match.id}
+            match={match}
+            caption={formatCaption(match)}
+            showsLivePoints={showsLivePoints}
+          />
         ))}
       </ListCard>
     </Section>

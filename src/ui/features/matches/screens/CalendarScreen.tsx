@@ -2,7 +2,6 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMatchesQuery } from '@data/queries/tournament';
-import { hasStarted } from '@domain/match';
 import { getStageKey, listStageFilters } from '@domain/schedule';
 import { Button } from '@ui/shared/components/Button';
 import { ListCardSegment } from '@ui/shared/components/Card';
@@ -15,15 +14,16 @@ import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import { MatchDayList, type MatchDayListHandle } from '@ui/shared/matches/MatchDayList';
 import { MatchRow } from '@ui/shared/matches/MatchRow';
 
-import { useStageAndTimeFormatter } from '../hooks/useStageAndTimeFormatter';
+import { useStageCaptionFormatter } from '../hooks/useStageCaptionFormatter';
 
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatDayWithDate, formatStage } = useLocale();
-  const formatStageAndTime = useStageAndTimeFormatter();
+  const { formatDayWithDate, formatRound } = useLocale();
+  const formatStageCaption = useStageCaptionFormatter();
   const matchesQuery = useMatchesQuery();
   const listRef = useRef<MatchDayListHandle>(null);
   const [stageKey, setStageKey] = useState<string>();
+  const filters = listStageFilters(matchesQuery.data ?? []);
 
   const filterChips = (
     <ChipScroller>
@@ -32,12 +32,12 @@ export function CalendarScreen(): ReactNode {
         isSelected={!stageKey}
         onPress={() => setStageKey(undefined)}
       />
-      {listStageFilters(matchesQuery.data ?? []).map(filter => {
+      {filters.map(filter => {
         const key = getStageKey(filter);
         return (
           <Chip
             key={key}
-            label={formatStage(filter)}
+            label={formatRound(filter)}
             isSelected={key === stageKey}
             onPress={() => setStageKey(key)}
           />
@@ -58,14 +58,16 @@ export function CalendarScreen(): ReactNode {
     <Screen
       title={t('calendar.title')}
       headerAction={
-        <Button
-          isSmall
-          variant="secondary"
-          label={t('time.today')}
-          onPress={() => listRef.current?.scrollToToday()}
-        />
+        filters.length > 0 && (
+          <Button
+            isSmall
+            variant="secondary"
+            label={t('time.today')}
+            onPress={() => listRef.current?.scrollToToday()}
+          />
+        )
       }
-      toolbar={filterChips}
+      toolbar={filters.length > 1 && filterChips}
     >
       <QueryView query={matchesQuery} skeleton={<MatchListSkeleton />}>
         {matches => (
@@ -78,10 +80,7 @@ export function CalendarScreen(): ReactNode {
             emptyState={emptyState}
             renderMatch={(match, position) => (
               <ListCardSegment {...position}>
-                <MatchRow
-                  match={match}
-                  caption={hasStarted(match) ? formatStageAndTime(match) : formatStage(match)}
-                />
+                <MatchRow match={match} caption={formatStageCaption(match)} />
               </ListCardSegment>
             )}
           />

@@ -13,7 +13,7 @@ import { Column, Row } from '@ui/shared/components/Flex';
 import { QueryView } from '@ui/shared/components/QueryView';
 import { Screen } from '@ui/shared/components/Screen';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
-import { HeroListSkeleton } from '@ui/shared/components/Skeleton';
+import { MatchListSkeleton, ProfileHeroSkeleton } from '@ui/shared/components/Skeleton';
 import { Typography } from '@ui/shared/components/Typography';
 import { joinDetails, joinPhrases } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
@@ -23,12 +23,18 @@ import { ChooseTeamPrompt } from '../components/ChooseTeamPrompt';
 import { HornScrollBody } from '../components/HornScrollBody';
 import { MatchSection } from '../components/MatchSection';
 import { TeamHero } from '../components/TeamHero';
-import { useStageAndTimeFormatter } from '../hooks/useStageAndTimeFormatter';
+import { useStageCaptionFormatter } from '../hooks/useStageCaptionFormatter';
 
 export function FavouriteTeamScreen({ navigation }: ScreenProps<'FavouriteTeam'>): ReactNode {
   const { t } = useTranslation();
   const teamId = usePreference('favouriteTeamId');
   const matchesQuery = useMatchesQuery();
+  const skeleton = (
+    <>
+      <ProfileHeroSkeleton />
+      <MatchListSkeleton rowCount={3} />
+    </>
+  );
 
   if (teamId === null) {
     return (
@@ -51,7 +57,7 @@ export function FavouriteTeamScreen({ navigation }: ScreenProps<'FavouriteTeam'>
         />
       }
     >
-      <QueryView query={matchesQuery} skeleton={<HeroListSkeleton />}>
+      <QueryView query={matchesQuery} skeleton={skeleton}>
         {matches => <TeamOverview teamId={teamId} matches={selectTeamMatches(matches, teamId)} />}
       </QueryView>
     </Screen>
@@ -60,8 +66,8 @@ export function FavouriteTeamScreen({ navigation }: ScreenProps<'FavouriteTeam'>
 
 function TeamOverview({ teamId, matches }: { teamId: string; matches: Match[] }): ReactNode {
   const { t } = useTranslation();
-  const { formatDay, formatStage } = useLocale();
-  const formatStageAndTime = useStageAndTimeFormatter();
+  const { formatDay, formatOrdinal, formatStage } = useLocale();
+  const formatStageCaption = useStageCaptionFormatter();
   const nowMs = useScheduleTime(matches);
   const standing = useStandingsQuery().data?.find(row => row.teamId === teamId);
 
@@ -80,7 +86,7 @@ function TeamOverview({ teamId, matches }: { teamId: string; matches: Match[] })
           {standing && (
             <Statistic
               label={t('match.group', { code: standing.groupCode })}
-              value={standing.played > 0 ? `#${standing.position}` : '–'}
+              value={standing.played > 0 ? formatOrdinal(standing.position) : '–'}
             />
           )}
           {standing && <Statistic label={t('team.points')} value={String(standing.points)} />}
@@ -90,7 +96,7 @@ function TeamOverview({ teamId, matches }: { teamId: string; matches: Match[] })
       <MatchSection
         title={t('team.playingNow')}
         matches={inPlay}
-        formatCaption={formatStageAndTime}
+        formatCaption={formatStageCaption}
       />
       <MatchSection title={t('team.upcoming')} matches={upcoming} formatCaption={formatCaption} />
       <MatchSection title={t('home.results')} matches={results} formatCaption={formatCaption} />

@@ -11,7 +11,7 @@ import {
   buildTimestamp,
 } from '@dev/testing/builders';
 import { renderApp } from '@dev/testing/renderApp';
-import { hangUntilAborted, respondWithMatches } from '@dev/testing/stubApi';
+import { failToConnect, hangUntilAborted, respondWithMatches } from '@dev/testing/stubApi';
 
 const REVEAL = 'GET /matches/JPN-ESP/predictions';
 
@@ -22,6 +22,23 @@ function renderMatch(match, responses = {}) {
     responses: { 'GET /matches': respondWithMatches(match), ...responses },
   });
 }
+
+test('shows the kickoff time and the venue', async () => {
+  await renderMatch(buildMatch());
+
+  expect(screen.getByText('Today, 20:00 · Khalifa International Stadium')).toBeOnTheScreen();
+});
+
+test('shows one error when no predictions can be loaded', async () => {
+  await renderMatch(buildLiveMatch(), {
+    'GET /predictions': failToConnect,
+    [REVEAL]: failToConnect,
+  });
+
+  await advanceTime(2000);
+
+  expect(getButtonLabels('Try again')).toHaveLength(1);
+});
 
 test('names the winner of a shoot-out', async () => {
   await renderMatch(buildShootoutFinal());

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime, getButtonLabels, pressButtons, pressControl } from '@dev/testing/actions';
 import {
+  buildMatchList,
   buildFinishedMatch,
   buildLiveMatch,
   buildMatch,
@@ -39,6 +40,33 @@ test.each([
   expect(screen.getByText(/\+3 as it stands$/)).toBeOnTheScreen();
 });
 
+test('a live card opens its match', async () => {
+  await renderMatches(buildLiveMatch());
+
+  await pressButtons(/^Japan 2–1 Spain/);
+
+  expect(screen.getByRole('heading', { name: 'Group E' })).toBeOnTheScreen();
+});
+
+test('keeps a match at half-time', async () => {
+  await renderMatches(buildLiveMatch('JPN-ESP', { status: 'halftime' }));
+
+  expect(getButtonLabels(/Japan/)).toEqual(['Japan 2–1 Spain, Half-time, Group E · 11:45']);
+});
+
+test('lists the matches in play that would hide the next match after it', async () => {
+  const liveMatches = Array.from({ length: 7 }, (_, index) =>
+    buildLiveMatch('JPN-ESP', { id: `live-${index}` }),
+  );
+
+  await renderMatches(...liveMatches, buildMatch('KOR-POR'));
+
+  expect(getButtonLabels(/Group E/).slice(-2)).toEqual([
+    'South Korea against Portugal, 20:00, Group E, Predict',
+    'Japan 2–1 Spain, Group E · 11:45, LIVE 59′',
+  ]);
+});
+
 test('keeps a match that passes its kickoff as "Awaiting score"', async () => {
   await renderMatches(buildMatch('JPN-ESP', { kickoffUtc: buildTimestamp(1) }));
 
@@ -51,6 +79,21 @@ test('counts down when no match is due within 24 hours', async () => {
   await renderMatches(buildMatch('JPN-ESP', { kickoffUtc: buildTimestamp(2564) }));
 
   expect(screen.getByRole('timer')).toHaveTextContent('01day18hours44min');
+});
+
+test('heads the countdown "Next match"', async () => {
+  await renderMatches(buildMatch('JPN-ESP', { kickoffUtc: buildTimestamp(2564) }));
+
+  expect(screen.getByRole('heading', { name: 'Next match · Group E' })).toBeOnTheScreen();
+});
+
+test('counts down by the server’s clock', async () => {
+  const match = buildMatch('JPN-ESP', { kickoffUtc: buildTimestamp(2564) });
+  const matchList = buildMatchList([match], { serverTime: buildTimestamp(180) });
+
+  await renderApp({ responses: { 'GET /matches': matchList } });
+
+  expect(screen.getByRole('timer')).toHaveTextContent('01day15hours44min');
 });
 
 test('shows no countdown for a match due in 24 hours', async () => {

@@ -8,7 +8,7 @@ import { useScheduleTime } from '@data/stores/useServerTime';
 import { groupBy } from '@domain/groupBy';
 import { selectNowMatches } from '@domain/schedule';
 import { QueryView } from '@ui/shared/components/QueryView';
-import { HeroSkeleton, MatchListSkeleton } from '@ui/shared/components/Skeleton';
+import { MatchHeroSkeleton, MatchListSkeleton } from '@ui/shared/components/Skeleton';
 import { StateView } from '@ui/shared/components/StateView';
 import { useCalendarAction } from '@ui/shared/hooks/useCalendarAction';
 import { joinDetails } from '@ui/shared/i18n/formatText';
@@ -25,7 +25,7 @@ export function NowPage(): ReactNode {
   const matchesQuery = useMatchesQuery();
   const skeleton = (
     <>
-      <HeroSkeleton />
+      <MatchHeroSkeleton />
       <MatchListSkeleton rowCount={4} />
     </>
   );
@@ -50,7 +50,6 @@ function NowContent({ matches }: { matches: Match[] }): ReactNode {
   return (
     <HornScrollBody matches={matches}>
       {decidedFinal && <ChampionCard final={decidedFinal} />}
-      <InPlayMatches matches={inPlay} />
       {countdownMatch ? (
         <>
           <CountdownCard match={countdownMatch} />
@@ -61,14 +60,16 @@ function NowContent({ matches }: { matches: Match[] }): ReactNode {
           />
         </>
       ) : (
-        groupBy(upcoming, match => formatDay(match.kickoffUtc)).map(([day, dayMatches]) => (
-          <MatchSection
-            key={day}
-            title={joinDetails(t('now.upNext'), day)}
-            matches={dayMatches}
-            formatCaption={formatStage}
-          />
-        ))
+        <InPlayMatches matches={inPlay}>
+          {groupBy(upcoming, match => formatDay(match.kickoffUtc)).map(([day, dayMatches]) => (
+            <MatchSection
+              key={day}
+              title={joinDetails(t('now.upNext'), day)}
+              matches={dayMatches}
+              formatCaption={formatStage}
+            />
+          ))}
+        </InPlayMatches>
       )}
       {isEmpty && (
         <StateView

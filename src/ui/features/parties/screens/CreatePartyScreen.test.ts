@@ -32,9 +32,14 @@ test('explains a name that is too short', async () => {
   expect(screen.getByText('Use 3 to 40 characters.')).toBeOnTheScreen();
 });
 
-test('shows a refusal beside the typed name', async () => {
+test('explains a refusal', async () => {
   await submitName('Family', respondWithError(422, 'party_limit_reached'));
 
   expect(screen.getByText('You’re already in 20 parties. Leave one first.')).toBeOnTheScreen();
+});
+
+test('keeps the typed name after a refusal', async () => {
+  await submitName('Family', respondWithError(422, 'party_limit_reached'));
+
   expect(screen.getByLabelText('Party name')).toHaveDisplayValue('Family');
 });

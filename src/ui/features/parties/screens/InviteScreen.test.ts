@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { confirmDialog, enterText, getButtonLabels, pressButtons } from '@dev/testing/actions';
 import { buildParty, buildTimestamp } from '@dev/testing/builders';
 import { renderApp } from '@dev/testing/renderApp';
-import { hangUntilAborted, respondWithError } from '@dev/testing/stubApi';
+import { respondWithNoContent, hangUntilAborted, respondWithError } from '@dev/testing/stubApi';
 
 const SEND = 'POST /parties/office/invites';
 const INVITATION = { id: 'invitation', email: 'eva@example.com', createdAt: buildTimestamp(-1440) };
@@ -74,7 +74,7 @@ test('leaves unsent addresses only after a confirmation', async () => {
 test('revokes a pending invitation', async () => {
   const phone = await renderInvite({
     'GET /parties/office/invites': { invitations: [INVITATION] },
-    'POST /invites/invitation/revoke': {},
+    'POST /invites/invitation/revoke': respondWithNoContent,
   });
   await pressButtons('Revoke, eva@example.com');
 
@@ -100,7 +100,7 @@ describe('with a join code', () => {
     ['New code', 'Replace the join code?', 'POST /parties/office/join-code'],
     ['Turn off', 'Turn off the join code?', 'DELETE /parties/office/join-code'],
   ])('"%s" is sent after a confirmation', async (action, dialogTitle, requestLine) => {
-    const phone = await renderInvite({ ...RESPONSES, [requestLine]: {} });
+    const phone = await renderInvite({ ...RESPONSES, [requestLine]: respondWithNoContent });
     await pressButtons(action);
 
     await confirmDialog(dialogTitle, action);
@@ -133,3 +133,29 @@ test('shows a new join code without waiting for a refresh', async () => {
 
   expect(screen.getByText('ABCDE-23456')).toBeOnTheScreen();
 });
+
+test('sends invitations in the app’s language', async () => {
+  const phone = await renderInvite();
+  await enterText('E-mail addresses', 'eva@example.com');
+  phone.deviceLocale.languageCodes = ['nl'];
+  await phone.returnToForeground();
+
+  await pressButtons('1 uitnodiging sturen');
+
+  expect(phone.api.getBodies(SEND)).toMatchObject([{ language: 'nl' }]);
+});
+
+test.each(['Send 1 invitation', 'Revoke, eva@example.com', 'New code', 'Turn off'])(
+  'disables %s while offline',
+  async name => {
+    const phone = await renderInvite({
+      'GET /parties/office': buildParty({ joinCode: 'ABCDE23456' }),
+      'GET /parties/office/invites': { invitations: [INVITATION] },
+    });
+    await enterText('E-mail addresses', 'ana@example.com');
+
+    await phone.setConnected(false);
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  },
+);

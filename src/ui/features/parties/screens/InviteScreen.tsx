@@ -9,9 +9,10 @@ import { OnlineButton } from '@ui/shared/components/OnlineButton';
 import { QueryView } from '@ui/shared/components/QueryView';
 import { Screen } from '@ui/shared/components/Screen';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
-import { HeroListSkeleton } from '@ui/shared/components/Skeleton';
+import { ListSkeleton, Placeholder } from '@ui/shared/components/Skeleton';
 import { Typography } from '@ui/shared/components/Typography';
 import { type ScreenProps, useAppNavigation } from '@ui/shared/routes';
+import { RADII, CONTROL_HEIGHT } from '@ui/shared/theme/metrics';
 
 import { AddressField } from '../components/AddressField';
 import { JoinCodeSection } from '../components/JoinCodeSection';
@@ -39,7 +40,7 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>): Reac
         )
       }
     >
-      <QueryView query={partyQuery} skeleton={<HeroListSkeleton />}>
+      <QueryView query={partyQuery} skeleton={<InviteSkeleton />}>
         {party => (
           <ScrollBody>
             <Typography color="muted">
@@ -55,6 +56,16 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>): Reac
       </QueryView>
       <DiscardGuard hasUnsentInput={form.sendableCount > 0} />
     </Screen>
+  );
+}
+
+function InviteSkeleton(): ReactNode {
+  return (
+    <>
+      <Placeholder width="80%" height={14} />
+      <Placeholder width="100%" height={CONTROL_HEIGHT} radius={RADII.control} />
+      <ListSkeleton rowCount={2} />
+    </>
   );
 }
 

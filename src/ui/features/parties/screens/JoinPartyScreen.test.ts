@@ -13,10 +13,15 @@ function openLink(link, responses = {}) {
   return renderApp({ isSignedIn: true, link, responses: { ...defaults, ...responses } });
 }
 
-test('a link shows the party without joining it', async () => {
-  const phone = await openLink('join/ABCDE23456');
+test('a link shows the party', async () => {
+  await openLink('join/ABCDE23456');
 
   expect(screen.getByRole('heading', { name: 'Third Floor' })).toBeOnTheScreen();
+});
+
+test('a link alone does not join the party', async () => {
+  const phone = await openLink('join/ABCDE23456');
+
   expect(phone.api.getRequests('POST /parties/join')).toEqual([]);
 });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import type { PartyPreview } from '@data/api/generated/types.gen';
+import { useIsOffline } from '@data/queries/connection';
 import { useJoinParty, usePreviewParty } from '@data/queries/parties';
 import { formatJoinCode, JOIN_CODE_LENGTH, parseJoinCode } from '@domain/textInput';
 import { HeroMessage } from '@ui/shared/components/HeroMessage';
@@ -17,6 +18,7 @@ import type { ScreenProps } from '@ui/shared/routes';
 
 export function JoinPartyScreen({ navigation, route }: ScreenProps<'JoinParty'>): ReactNode {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const linkedCode = parseJoinCode(route.params?.code ?? '');
   const [text, setText] = useState(formatJoinCode(linkedCode));
   const [isIncomplete, setIsIncomplete] = useState(false);
@@ -75,7 +77,7 @@ export function JoinPartyScreen({ navigation, route }: ScreenProps<'JoinParty'>)
           placeholder="ABCDE-23456"
           value={text}
           onChangeText={changeText}
-          onSubmitEditing={findParty}
+          onSubmitEditing={isOffline ? undefined : findParty}
           errorMessage={
             isIncomplete
               ? t('join.incomplete')

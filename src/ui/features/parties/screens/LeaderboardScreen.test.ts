@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { confirmDialog, getButtonLabels, pressButtons, pressControl } from '@dev/testing/actions';
+import {
+  getPageTab,
+  confirmDialog,
+  getButtonLabels,
+  pressButtons,
+  pressControl,
+} from '@dev/testing/actions';
 import {
   buildFinishedMatch,
   buildLiveMatch,
@@ -9,7 +15,7 @@ import {
   buildRankingRow,
 } from '@dev/testing/builders';
 import { renderApp } from '@dev/testing/renderApp';
-import { respondWithError, respondWithMatches } from '@dev/testing/stubApi';
+import { respondWithNoContent, respondWithError, respondWithMatches } from '@dev/testing/stubApi';
 
 const ROWS = 'GET /parties/office/leaderboard';
 
@@ -21,8 +27,8 @@ test('shows each member’s rank, points and hits', async () => {
   await renderLeaderboard();
 
   expect(getButtonLabels(/exact/)).toEqual([
-    '1. Daan, 41 points, 0 exact · 41 right result',
-    '2. You, 38 points, 0 exact · 38 right result',
+    '1. Daan, 41 points, 0 exact · 41 right results',
+    '2. You, 38 points, 0 exact · 38 right results',
   ]);
 });
 
@@ -39,7 +45,7 @@ test('"Rank as it stands" orders by live rank', async () => {
   await pressControl('switch', 'Rank as it stands');
 
   expect(getButtonLabels(/exact/)[0]).toBe(
-    '1. You, 41 points, 0 exact · 38 right result, +3 as it stands',
+    '1. You, 41 points, 0 exact · 38 right results, +3 as it stands',
   );
 });
 
@@ -61,13 +67,13 @@ test.each([
 test('leaving returns to the pager', async () => {
   await renderLeaderboard({
     'GET /parties/office': buildParty({ ownerId: 'daan' }),
-    'DELETE /parties/office/members/robin': {},
+    'DELETE /parties/office/members/robin': respondWithNoContent,
   });
   await pressButtons('Leave party');
 
   await confirmDialog('Leave Third Floor?', 'Leave party');
 
-  expect(screen.getByRole('tab', { name: 'Challenge' })).toBeOnTheScreen();
+  expect(getPageTab('Challenge')).toBeOnTheScreen();
 });
 
 test('a row opens that member’s predictions', async () => {
@@ -93,4 +99,26 @@ test('replaces cached rows when the member has been removed', async () => {
   await phone.returnToForeground();
 
   expect(screen.getByText('This party was deleted, or you’re no longer in it.')).toBeOnTheScreen();
+});
+
+test('offers a way back from a deleted party', async () => {
+  await renderLeaderboard({ [ROWS]: respondWithError(404, 'party_not_found') });
+
+  await pressButtons('Go back');
+
+  expect(getPageTab('Challenge')).toBeOnTheScreen();
+});
+
+test('shows a dash for a rank before any result', async () => {
+  await renderLeaderboard({ [ROWS]: { rows: [buildRankingRow('Robin', null, 0)] } });
+
+  expect(screen.getByRole('button', { name: /^You/ })).toHaveTextContent(/^–/);
+});
+
+test('disables "Leave party" while offline', async () => {
+  const phone = await renderLeaderboard({ 'GET /parties/office': buildParty({ ownerId: 'daan' }) });
+
+  await phone.setConnected(false);
+
+  expect(screen.getByRole('button', { name: 'Leave party' })).toBeDisabled();
 });

@@ -20,10 +20,10 @@ import { OnlineButton } from '@ui/shared/components/OnlineButton';
 import { QueryView } from '@ui/shared/components/QueryView';
 import { Screen } from '@ui/shared/components/Screen';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
-import { HeroListSkeleton } from '@ui/shared/components/Skeleton';
 import { SwitchRow } from '@ui/shared/components/SwitchRow';
 import { Typography } from '@ui/shared/components/Typography';
 import { Podium } from '@ui/shared/rankings/Podium';
+import { RankingSkeleton } from '@ui/shared/rankings/RankingSkeleton';
 import { RankingTable } from '@ui/shared/rankings/RankingTable';
 import { type ScreenProps, useAppNavigation } from '@ui/shared/routes';
 import { SPACING } from '@ui/shared/theme/metrics';
@@ -50,7 +50,7 @@ export function LeaderboardScreen({ navigation, route }: ScreenProps<'Leaderboar
         )
       }
     >
-      <QueryView query={leaderboardQuery} skeleton={<HeroListSkeleton />}>
+      <QueryView query={leaderboardQuery} skeleton={<RankingSkeleton />}>
         {({ rows }) => (
           <ScrollBody>
             <PartyRanking partyId={partyId} storedRows={rows} />

@@ -1,20 +1,40 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { confirmDialog, enterText, getButtonLabels, pressButtons } from '@dev/testing/actions';
+import {
+  runAndSettle,
+  getPageTab,
+  confirmDialog,
+  enterText,
+  getButtonLabels,
+  pressButtons,
+} from '@dev/testing/actions';
 import { buildParty } from '@dev/testing/builders';
 import { renderApp } from '@dev/testing/renderApp';
-import { failToConnect } from '@dev/testing/stubApi';
+import { respondWithNoContent, failToConnect } from '@dev/testing/stubApi';
 
 let phone;
 
 beforeEach(async () => {
   const responses = {
     'PATCH /parties/office': buildParty(),
-    'DELETE /parties/office': {},
-    'DELETE /parties/office/members/daan': {},
+    'DELETE /parties/office': respondWithNoContent,
+    'DELETE /parties/office/members/daan': respondWithNoContent,
   };
   phone = await renderApp({ isSignedIn: true, link: 'party/office', responses });
   await pressButtons('Manage');
+});
+
+test.each([
+  [true, [{ name: 'Fourth Floor' }]],
+  [false, []],
+])('with isConnected=%s the return key sends the names %j', async (isConnected, expectedBodies) => {
+  await pressButtons(/Rename party/);
+  await enterText('Party name', 'Fourth Floor');
+  await phone.setConnected(isConnected);
+
+  await runAndSettle(() => fireEvent(screen.getByLabelText('Party name'), 'submitEditing'));
+
+  expect(phone.api.getBodies('PATCH /parties/office')).toEqual(expectedBodies);
 });
 
 test('renaming returns to Manage with the new name', async () => {
@@ -24,7 +44,6 @@ test('renaming returns to Manage with the new name', async () => {
 
   await pressButtons('Save');
 
-  expect(phone.api.getBodies('PATCH /parties/office')).toEqual([{ name: 'Fourth Floor' }]);
   expect(getButtonLabels(/Rename party/)).toEqual(['Fourth Floor, Rename party']);
 });
 
@@ -44,7 +63,7 @@ test('deleting returns to the pager', async () => {
 
   await confirmDialog('Delete Third Floor?', 'Delete party');
 
-  expect(screen.getByRole('tab', { name: 'Challenge' })).toBeOnTheScreen();
+  expect(getPageTab('Challenge')).toBeOnTheScreen();
 });
 
 test('the dialog reports a failed deletion', async () => {
@@ -55,3 +74,12 @@ test('the dialog reports a failed deletion', async () => {
 
   expect(screen.getByText(/^Couldn’t reach Fanfare/)).toBeOnTheScreen();
 });
+
+test.each([/Rename party/, 'Delete party', 'Remove, Daan'])(
+  'disables %s while offline',
+  async name => {
+    await phone.setConnected(false);
+
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  },
+);

@@ -34,8 +34,9 @@ export const BatchRow = memo(function BatchRow({ match }: { match: Match }): Rea
 
   return (
     <Card gap="sm" style={styles.card}>
-      <Row wrap justify="space-between" style={styles.header}>
-        <Typography variant="caption" color="muted">
+      {/* One line, so that a badge that appears moves no stepper. */}
+      <Row style={styles.header}>
+        <Typography variant="cell" color="muted" numberOfLines={1} fill>
           {joinDetails(formatStage(match), formatTime(match.kickoffUtc))}
         </Typography>
         {canPredict || prediction?.isQueued ? (

@@ -66,12 +66,13 @@ export function QuickScores({ match, score, onChange }: ScoreInputProps): ReactN
       {COMMON_SCORES.map((rowScores, rowIndex) => (
         <Row key={rowIndex}>
           {rowScores.map(([homeGoals, awayGoals], columnIndex) => (
-            <Column key={columnIndex} fill style={styles.cell}>
+            <Column key={columnIndex} fill>
               <Chip
                 textVariant="number"
                 label={formatSpacedScore(homeGoals, awayGoals)}
                 isSelected={isSameScore({ homeGoals, awayGoals }, score)}
                 onPress={() => selectScore({ homeGoals, awayGoals })}
+                style={styles.chip}
               />
             </Column>
           ))}
@@ -83,5 +84,5 @@ export function QuickScores({ match, score, onChange }: ScoreInputProps): ReactN
 
 const styles = StyleSheet.create({
   titles: { marginTop: SPACING.xs },
-  cell: { minHeight: CONTROL_HEIGHT },
+  chip: { minHeight: CONTROL_HEIGHT },
 });

@@ -54,12 +54,17 @@ test('saves only the touched row, once, 1 s after its last change', async () => 
   ]);
 });
 
-test('a saved row stays and counts as done', async () => {
+test('a saved row stays in the list', async () => {
   await pressButtons('Increase: Japan');
 
   await advanceTime(1000);
 
   expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+test('a filled row counts as done', async () => {
+  await pressButtons('Increase: Japan');
+
   expect(screen.getByText('1 of 2 done')).toBeOnTheScreen();
 });
 

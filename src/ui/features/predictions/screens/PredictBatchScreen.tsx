@@ -11,18 +11,18 @@ import { Column, Row } from '@ui/shared/components/Flex';
 import { ProgressBar } from '@ui/shared/components/ProgressBar';
 import { QueryView } from '@ui/shared/components/QueryView';
 import { Screen } from '@ui/shared/components/Screen';
-import { ListSkeleton } from '@ui/shared/components/Skeleton';
 import { SwitchRow } from '@ui/shared/components/SwitchRow';
 import { Typography } from '@ui/shared/components/Typography';
 import { SPACING } from '@ui/shared/theme/metrics';
 
 import { BatchList } from '../components/BatchList';
+import { BatchSkeleton } from '../components/BatchSkeleton';
 
 export function PredictBatchScreen(): ReactNode {
   const { t } = useTranslation();
   const matchesQuery = useMatchesQuery();
   const predictedIdsQuery = usePredictedMatchIdsQuery();
-  const skeleton = <ListSkeleton rowCount={9} />;
+  const skeleton = <BatchSkeleton />;
   return (
     <Screen title={t('batch.title')}>
       <QueryView query={matchesQuery} skeleton={skeleton}>

@@ -81,3 +81,12 @@ describe('Save after kickoff', () => {
     expect(phone.api.getRequests(SAVE)).toEqual([]);
   });
 });
+
+test('Save answers "Predictions closed" after kickoff although no score is chosen', async () => {
+  await openPrediction();
+  await advanceTime(61_000);
+
+  await pressButtons('Save');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Predictions closed');
+});

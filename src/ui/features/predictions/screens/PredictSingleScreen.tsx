@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppData } from '@data/appData';
 import { useOwnPrediction } from '@data/queries/predictions';
 import { useMatchQuery } from '@data/queries/tournament';
+import { useServerTime } from '@data/stores/useServerTime';
 import { isOpen } from '@domain/match';
 import type { PredictedScore } from '@domain/prediction';
 import { Button } from '@ui/shared/components/Button';
@@ -30,9 +31,12 @@ export function PredictSingleScreen({
   const [draftScore, setDraftScore] = useState<PredictedScore>();
   const [isSaving, setIsSaving] = useState(false);
   const score = draftScore ?? storedScore;
+  const isClosedAt = (nowMs: number): boolean =>
+    !!matchQuery.data && !isOpen(matchQuery.data, nowMs);
+  const needsScore = !useServerTime(isClosedAt) && !score;
 
   async function saveScore(): Promise<void> {
-    if (!score || !matchQuery.data || !isOpen(matchQuery.data, clock.getNowMs())) {
+    if (!score || isClosedAt(clock.getNowMs())) {
       showToast({ icon: 'lock-outline', title: t('prediction.closed') });
       return;
     }
@@ -47,10 +51,10 @@ export function PredictSingleScreen({
       title={t('prediction.title')}
       footer={
         <>
-          <Footnote>{t(score ? 'prediction.rules' : 'prediction.chooseScore')}</Footnote>
+          <Footnote>{t(needsScore ? 'prediction.chooseScore' : 'prediction.rules')}</Footnote>
           <Button
             label={t('common.save')}
-            isDisabled={!score}
+            isDisabled={needsScore}
             isBusy={isSaving}
             onPress={saveScore}
           />

@@ -8,11 +8,11 @@ import { useNotificationPermission } from '@data/queries/notificationPermission'
 import { useChangePreferences, usePreference } from '@data/queries/profile';
 import { Banner } from '@ui/shared/components/Banner';
 import { ListCard } from '@ui/shared/components/Card';
-import { Chip } from '@ui/shared/components/Chip';
-import { Column, Row } from '@ui/shared/components/Flex';
+import { Column } from '@ui/shared/components/Flex';
 import { Icon } from '@ui/shared/components/Icon';
 import { LIST_ITEM_STYLE } from '@ui/shared/components/ListItem';
 import { Footnote, Section } from '@ui/shared/components/Section';
+import { SegmentedControl } from '@ui/shared/components/SegmentedControl';
 import { SwitchRow } from '@ui/shared/components/SwitchRow';
 import { Typography } from '@ui/shared/components/Typography';
 import { useAppNavigation } from '@ui/shared/routes';
@@ -35,16 +35,12 @@ export function AlertSettings(): ReactNode {
       <ListCard>
         <Column style={styles.scope}>
           {selectedScope !== 'off' && <AlertWarningBanner />}
-          <Row wrap role="radiogroup">
-            {SCOPES.map(scope => (
-              <Chip
-                key={scope}
-                label={t(`alerts.${scope}`)}
-                isSelected={scope === selectedScope}
-                onPress={() => changePreferences({ alertScope: scope })}
-              />
-            ))}
-          </Row>
+          <SegmentedControl
+            options={SCOPES}
+            selectedOption={selectedScope}
+            formatLabel={scope => t(`alerts.${scope}`)}
+            onSelect={alertScope => changePreferences({ alertScope })}
+          />
         </Column>
         {selectedScope !== 'off' &&
           ALERT_TYPES.map(alertType => <AlertTypeRow key={alertType.name} alertType={alertType} />)}

@@ -11,7 +11,7 @@ import { ListItem } from '@ui/shared/components/ListItem';
 import { QueryView } from '@ui/shared/components/QueryView';
 import { Screen } from '@ui/shared/components/Screen';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
-import { HeroListSkeleton } from '@ui/shared/components/Skeleton';
+import { ListSkeleton, ProfileHeroSkeleton } from '@ui/shared/components/Skeleton';
 import { Typography } from '@ui/shared/components/Typography';
 import type { ScreenProps } from '@ui/shared/routes';
 import { SPACING } from '@ui/shared/theme/metrics';
@@ -19,9 +19,15 @@ import { SPACING } from '@ui/shared/theme/metrics';
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode {
   const { t } = useTranslation();
   const profileQuery = useProfileQuery();
+  const skeleton = (
+    <>
+      <ProfileHeroSkeleton />
+      <ListSkeleton rowCount={2} />
+    </>
+  );
   return (
     <Screen title={t('account.title')}>
-      <QueryView query={profileQuery} skeleton={<HeroListSkeleton />}>
+      <QueryView query={profileQuery} skeleton={skeleton}>
         {profile => (
           <ScrollBody>
             <HeroCard accessible align="center" gap="xs" style={styles.hero}>

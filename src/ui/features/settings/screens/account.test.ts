@@ -8,7 +8,7 @@ import {
   buildTokens,
 } from '@dev/testing/builders';
 import { renderApp } from '@dev/testing/renderApp';
-import { failToConnect, respondWithError } from '@dev/testing/stubApi';
+import { respondWithNoContent, failToConnect, respondWithError } from '@dev/testing/stubApi';
 
 function renderMenu(responses = {}) {
   return renderApp({ isSignedIn: true, link: 'menu', responses });
@@ -46,7 +46,7 @@ test('saves the typed password after a code renews an old sign-in', async () => 
   await submitPassword('correct horse');
   await pressButtons('Send code');
   await enterText('Sign-in code', '123456');
-  phone.api.responses['PUT /me/password'] = {};
+  phone.api.responses['PUT /me/password'] = respondWithNoContent;
 
   await pressButtons('Save');
 
@@ -100,7 +100,7 @@ test('the deletion dialog lists only owned parties', async () => {
 });
 
 test('deleting the account signs out', async () => {
-  await renderMenu({ 'DELETE /account': {} });
+  await renderMenu({ 'DELETE /account': respondWithNoContent });
   await pressButtons('Delete account');
 
   await confirmDialog('Delete your account?', 'Delete account');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  getPageTab,
   enterText,
   getButtonLabels,
   pressButtons,
@@ -36,7 +37,7 @@ test('follows the first supported language of the device', async () => {
 
   await phone.returnToForeground();
 
-  expect(screen.getByRole('tab', { name: 'Resultados' })).toBeOnTheScreen();
+  expect(getPageTab('Resultados')).toBeOnTheScreen();
 });
 
 test('keeps a fan’s preferences across a restart', async () => {

@@ -1,9 +1,11 @@
+import { useRef } from 'react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import type { Match } from '@data/api/generated/types.gen';
+import { findCurrentRoundIndex } from '@domain/bracket';
 import { type BracketRound, buildBracketRounds } from '@domain/bracket';
 import { useAppSize } from '@ui/shared/components/AppSizeProvider';
 import { ListCard } from '@ui/shared/components/Card';
@@ -53,7 +55,11 @@ export function Bracket({
 
 function RoundScroller({ rounds }: { rounds: BracketRound[] }): ReactNode {
   const { t } = useTranslation();
-  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
+  const scrollRef = useRef<ScrollView>(null);
+  // Two rounds are visible, so the final is never the first of them.
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(() =>
+    Math.max(0, Math.min(findCurrentRoundIndex(rounds), rounds.length - 2)),
+  );
   const visibleWidth = useAppSize().width - SPACING.lg - OVERFLOW_WIDTH;
   const cardWidth = Math.max(MIN_CARD_WIDTH, visibleWidth / 2 - BRACKET_COLUMN_GAP);
   const columnWidth = cardWidth + BRACKET_COLUMN_GAP;
@@ -63,8 +69,13 @@ function RoundScroller({ rounds }: { rounds: BracketRound[] }): ReactNode {
     { cardWidth, cardHeight: CARD_HEIGHT },
   );
 
+  function scrollToFirstVisibleRound(): void {
+    scrollRef.current?.scrollTo({ x: firstVisibleIndex * columnWidth, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       snapToInterval={columnWidth}
@@ -76,10 +87,11 @@ function RoundScroller({ rounds }: { rounds: BracketRound[] }): ReactNode {
       style={styles.scroller}
     >
       <Column style={styles.content}>
-        <Row style={styles.titles}>
+        {/* Unlike the diagram, the titles are not laid out again while the user scrolls. */}
+        <Row style={styles.titles} onLayout={scrollToFirstVisibleRound}>
           {rounds.map(({ stage }) => (
             <View key={stage} style={{ width: cardWidth }}>
-              <SectionHeader title={t(`stages.${stage}`)} />
+              <SectionHeader title={t(`rounds.${stage}`)} />
             </View>
           ))}
         </Row>

@@ -118,7 +118,7 @@ function StandingRow({ row }: { row: GroupStanding }): ReactNode {
         </Row>
       </Row>
       {COLUMNS.map(column => (
-        <Cell key={column} width={COLUMN_WIDTHS[column]}>
+        <Cell key={column} width={COLUMN_WIDTHS[column]} isEmphasized={column === 'goalDifference'}>
           {values[column]}
         </Cell>
       ))}
@@ -129,9 +129,16 @@ function StandingRow({ row }: { row: GroupStanding }): ReactNode {
   );
 }
 
-function Cell({ width, children }: PropsWithChildren<{ width: number }>): ReactNode {
+type CellProps = PropsWithChildren<{ width: number; isEmphasized?: boolean }>;
+
+function Cell({ width, isEmphasized, children }: CellProps): ReactNode {
   return (
-    <Typography variant="cell" color="muted" align="center" style={{ width }}>
+    <Typography
+      variant="cell"
+      color={isEmphasized ? 'text' : 'muted'}
+      align="center"
+      style={{ width }}
+    >
       {children}
     </Typography>
   );

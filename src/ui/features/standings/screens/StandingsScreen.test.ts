@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getButtonLabels, pressControl } from '@dev/testing/actions';
+import { advanceTime, getButtonLabels, pressControl } from '@dev/testing/actions';
 import { buildProfile, buildShootoutFinal } from '@dev/testing/builders';
 import { renderApp } from '@dev/testing/renderApp';
 import { respondWithMatches } from '@dev/testing/stubApi';
@@ -19,8 +19,10 @@ const STANDING = {
   isQualified: true,
 };
 
-beforeEach(() =>
-  renderApp({
+let phone;
+
+beforeEach(async () => {
+  phone = await renderApp({
     link: 'standings',
     isSignedIn: true,
     responses: {
@@ -28,8 +30,8 @@ beforeEach(() =>
       'GET /matches': respondWithMatches(buildShootoutFinal()),
       'GET /me': buildProfile({ favouriteTeamId: 'JPN' }),
     },
-  }),
-);
+  });
+});
 
 test('describes a row, its qualification and the favourite in words', () => {
   const label =
@@ -48,4 +50,16 @@ test('the Knockout tab shows the bracket', async () => {
   expect(getButtonLabels(/Argentina/)).toEqual([
     'Argentina 3–3 France, After penalties, Argentina win 4–2 on penalties',
   ]);
+});
+
+test('a corrected result refreshes the table', async () => {
+  phone.api.responses['GET /matches'] = respondWithMatches({
+    ...buildShootoutFinal(),
+    homeScore: 4,
+  });
+  phone.api.responses['GET /standings'] = { standings: [{ ...STANDING, goalsFor: 5 }] };
+
+  await advanceTime(60_000);
+
+  expect(screen.getByText('+2')).toBeOnTheScreen();
 });

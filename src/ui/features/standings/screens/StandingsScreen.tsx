@@ -2,16 +2,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMatchesQuery, useStandingsQuery } from '@data/queries/tournament';
-import { Chip } from '@ui/shared/components/Chip';
-import { Column, Row } from '@ui/shared/components/Flex';
 import { QueryView } from '@ui/shared/components/QueryView';
 import { Screen } from '@ui/shared/components/Screen';
-import { ListSkeleton } from '@ui/shared/components/Skeleton';
+import { SegmentedControl } from '@ui/shared/components/SegmentedControl';
 import { StateView } from '@ui/shared/components/StateView';
 import { useCalendarAction } from '@ui/shared/hooks/useCalendarAction';
 
 import { Bracket } from '../components/Bracket';
 import { GroupTableList } from '../components/GroupTableList';
+import { BracketSkeleton, GroupTableSkeleton } from '../components/StandingsSkeletons';
 
 const TABS = ['groups', 'knockout'] as const;
 
@@ -23,22 +22,17 @@ export function StandingsScreen(): ReactNode {
   const calendarAction = useCalendarAction();
 
   const tabs = (
-    <Row role="radiogroup">
-      {TABS.map(tab => (
-        <Column key={tab} fill>
-          <Chip
-            label={t(`standings.${tab}`)}
-            isSelected={tab === selectedTab}
-            onPress={() => setSelectedTab(tab)}
-          />
-        </Column>
-      ))}
-    </Row>
+    <SegmentedControl
+      options={TABS}
+      selectedOption={selectedTab}
+      formatLabel={tab => t(`standings.${tab}`)}
+      onSelect={setSelectedTab}
+    />
   );
   return (
     <Screen title={t('standings.title')} toolbar={tabs}>
       {selectedTab === 'groups' ? (
-        <QueryView query={standingsQuery} skeleton={<ListSkeleton rowCount={9} />}>
+        <QueryView query={standingsQuery} skeleton={<GroupTableSkeleton />}>
           {standings => (
             <GroupTableList
               standings={standings}
@@ -55,7 +49,7 @@ export function StandingsScreen(): ReactNode {
           )}
         </QueryView>
       ) : (
-        <QueryView query={matchesQuery} skeleton={<ListSkeleton rowCount={9} />}>
+        <QueryView query={matchesQuery} skeleton={<BracketSkeleton />}>
           {matches => (
             <Bracket
               matches={matches}
