@@ -85,10 +85,10 @@ async def server_address(app):
     """The loopback address at which uvicorn serves `app`."""
     listener = socket.create_server(("127.0.0.1", 0))
     server = uvicorn.Server(uvicorn.Config(app, lifespan="off", **UVICORN_OPTIONS))
-    serving = asyncio.create_task(server.serve([listener]))
+    server_task = asyncio.create_task(server.serve([listener]))
     yield f"127.0.0.1:{listener.getsockname()[1]}"
     server.should_exit = True
-    await serving
+    await server_task
 
 
 @pytest.fixture

@@ -133,7 +133,7 @@ async def test_sends_last_goal_before_full_time(device, import_matches):
     assert await device.receive_types() == ["goal", "fullTime"]
 
 
-async def test_result_of_match_never_seen_live_sends_no_goal(device, import_matches):
+async def test_result_of_match_never_imported_as_live_sends_no_goal(device, import_matches):
     await import_matches(build_finished_record(1, 0, goals=[GOAL]))
 
     assert await device.receive_types() == ["fullTime"]

@@ -45,7 +45,7 @@ async def test_delivers_goal_to_connected_device(connect_device, import_matches)
     assert (alert["type"], alert["homeScore"], alert["awayScore"]) == ("goal", 1, 0)
 
 
-async def test_poll_after_alert_sees_new_score(connect_device, import_matches, client):
+async def test_poll_after_alert_returns_updated_score(connect_device, import_matches, client):
     await import_matches(build_live_record(0, 0))
     await client.get("/matches")
     async with connect_device() as stream:
@@ -92,7 +92,9 @@ async def get_close_code(open_stream, first_message):
 async def test_closes_socket_with_wrong_token(open_stream, device):
     credentials = device.credentials | {"token": str(uuid4())}
 
-    assert await get_close_code(open_stream, json.dumps(credentials)) == 1008
+    close_code = await get_close_code(open_stream, json.dumps(credentials))
+
+    assert close_code == 1008
 
 
 @pytest.mark.parametrize(
@@ -105,4 +107,6 @@ async def test_closes_socket_with_wrong_token(open_stream, device):
     ],
 )
 async def test_closes_socket_after_invalid_message(open_stream, message, expected_code):
-    assert await get_close_code(open_stream, message) == expected_code
+    close_code = await get_close_code(open_stream, message)
+
+    assert close_code == expected_code

@@ -17,8 +17,8 @@ from tests.builders import (
 
 ROLES = ("signed_out", "non_member", "member", "owner")
 HIDDEN_GOALS = 17
-NAME = {"name": "Family"}
-JOIN_CODE = {"joinCode": "ABCDE23456"}
+PARTY_NAME_BODY = {"name": "Family"}
+JOIN_CODE_BODY = {"joinCode": "ABCDE23456"}
 
 # Request line, JSON body, and the expected status for each of ROLES.
 CALLS = [
@@ -36,11 +36,11 @@ CALLS = [
     ("GET /matches/{matchId}/predictions", None, (401, 409, 409, 409)),
     ("GET /matches/{postponedMatchId}/predictions", None, (401, 409, 409, 409)),
     ("GET /matches/{liveMatchId}/predictions", None, (401, 200, 200, 200)),
-    ("POST /parties", NAME, (401, 201, 201, 201)),
-    ("POST /parties/join-preview", JOIN_CODE, (401, 200, 200, 200)),
-    ("POST /parties/join", JOIN_CODE, (401, 200, 200, 200)),
+    ("POST /parties", PARTY_NAME_BODY, (401, 201, 201, 201)),
+    ("POST /parties/join-preview", JOIN_CODE_BODY, (401, 200, 200, 200)),
+    ("POST /parties/join", JOIN_CODE_BODY, (401, 200, 200, 200)),
     ("GET /parties/{partyId}", None, (401, 404, 200, 200)),
-    ("PATCH /parties/{partyId}", NAME, (401, 404, 403, 200)),
+    ("PATCH /parties/{partyId}", PARTY_NAME_BODY, (401, 404, 403, 200)),
     ("DELETE /parties/{partyId}", None, (401, 404, 403, 204)),
     ("GET /parties/{partyId}/leaderboard", None, (401, 404, 200, 200)),
     ("GET /parties/{partyId}/members/{userId}/predictions", None, (401, 404, 200, 200)),
@@ -62,12 +62,12 @@ CASES = [
 
 @pytest.fixture
 async def call_endpoint(session, client, create_client):
-    """Stages a party whose member `opponent` has predictions that are not revealed yet."""
+    """Creates a party whose member `opponent` has predictions that are not revealed yet."""
     users = {
         name: await create_user(session, email=f"{name}@example.com")
         for name in ("non_member", "member", "owner", "opponent")
     }
-    party = await create_party(session, users["owner"], join_code=JOIN_CODE["joinCode"])
+    party = await create_party(session, users["owner"], join_code=JOIN_CODE_BODY["joinCode"])
     await create_membership(session, party, users["member"])
     await create_membership(session, party, users["opponent"])
     hidden_matches = [
@@ -103,7 +103,7 @@ def find_leaks(role, response_text):
 
 
 @pytest.mark.parametrize(("role", "request_line", "body", "expected_status"), CASES)
-async def test_answers_each_role_with_its_status(
+async def test_returns_expected_status_for_each_role(
     call_endpoint, role, request_line, body, expected_status
 ):
     response = await call_endpoint(role, request_line, body)

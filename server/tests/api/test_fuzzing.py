@@ -51,7 +51,7 @@ async def path_parameters(session, player, party):
 
 
 @pytest.mark.parametrize("request_line", BODIES)
-async def test_invalid_value_gets_no_server_error(player_client, path_parameters, request_line):
+async def test_invalid_value_causes_no_server_error(player_client, path_parameters, request_line):
     await player_client.post("/auth/code/request", json={"email": "ana@example.com"})
     method, path = request_line.format(**path_parameters).split()
     headers = {"Content-Type": "application/json", "X-Install-Id": str(uuid4())}

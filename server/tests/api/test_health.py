@@ -12,14 +12,14 @@ async def get_health(settings, services, database_url):
         return await AsyncClient(transport=ASGITransport(app)).get("http://test/health")
 
 
-async def answer_as_starting_database(reader, writer):
+async def send_database_startup_error(reader, writer):
     fields = b"SFATAL\0C57P03\0Mthe database system is starting up\0\0"
     await reader.read(1024)
     writer.write(b"E" + (len(fields) + 4).to_bytes(4) + fields)
     writer.close()
 
 
-async def test_succeeds_when_database_answers(client):
+async def test_succeeds_when_database_is_reachable(client):
     response = await client.get("/health")
 
     assert response.status_code == 200
@@ -35,7 +35,7 @@ async def test_fails_while_database_is_starting(settings, services, unused_tcp_p
     database_url = f"postgresql://127.0.0.1:{unused_tcp_port}/fanfare?sslmode=disable"
 
     async with await asyncio.start_server(
-        answer_as_starting_database, "127.0.0.1", unused_tcp_port
+        send_database_startup_error, "127.0.0.1", unused_tcp_port
     ):
         response = await get_health(settings, services, database_url)
 

@@ -156,7 +156,7 @@ async def test_limits_address_to_five_codes_per_hour(client, clock):
     assert (response.status_code, response.headers["Retry-After"]) == (429, "3300")
 
 
-async def test_answers_503_when_mail_is_unavailable(client, mail_sender):
+async def test_returns_503_when_mail_is_unavailable(client, mail_sender):
     mail_sender.is_available = False
 
     response = await request_code(client)

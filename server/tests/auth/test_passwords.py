@@ -82,22 +82,26 @@ async def test_setting_password_fails_after_sign_out(player_client):
 
 
 async def test_setting_password_signs_out_only_other_devices(player_client, player, create_client):
-    other_device = await create_client(player)
+    other_device_client = await create_client(player)
 
     await set_password(player_client)
 
-    assert (await other_device.get("/me")).status_code == 401
+    assert (await other_device_client.get("/me")).status_code == 401
     assert (await player_client.get("/me")).status_code == 200
 
 
 async def test_hash_records_scrypt_parameters():
-    assert (await hash_password(PASSWORD)).startswith("scrypt$16384$8$5$")
+    password_hash = await hash_password(PASSWORD)
+
+    assert password_hash.startswith("scrypt$16384$8$5$")
 
 
-async def test_composed_and_decomposed_accents_are_one_password():
+async def test_normalizes_unicode_in_password():
     password_hash = await hash_password("contrase\u00f1a")
 
-    assert await verify_password("contrasen\u0303a", password_hash)
+    is_verified = await verify_password("contrasen\u0303a", password_hash)
+
+    assert is_verified
 
 
 async def test_wrong_password_limit_ends_after_15_minutes(client, clock):

@@ -37,7 +37,9 @@ def test_reports_unreachable_database_in_one_line(run_command, environment, tmp_
 def test_accepts_sslmode_in_database_url(run_command, environment, database_url):
     environment["DATABASE_URL"] += f"{'&' if '?' in database_url else '?'}sslmode=prefer"
 
-    assert run_command("migrate").returncode == 0
+    result = run_command("migrate")
+
+    assert result.returncode == 0
 
 
 async def test_import_stores_feed_file(run_command, write_feed, session):
@@ -81,9 +83,9 @@ def test_converter_prints_feed(run_command, tmp_path):
 
 async def test_worker_exits_cleanly_on_sigterm(start_command, write_feed, session):
     write_feed(build_finished_record(2, 1))
-    worker = start_command("worker")
+    worker_process = start_command("worker")
     await wait_until(lambda: load_match(session))
 
-    worker.send_signal(signal.SIGTERM)
+    worker_process.send_signal(signal.SIGTERM)
 
-    assert worker.wait(TIMEOUT_SECONDS) == 0
+    assert worker_process.wait(TIMEOUT_SECONDS) == 0

@@ -86,9 +86,9 @@ async def test_next_worker_completes_scoring_of_killed_worker(
     async with session_factory.begin() as blocking_session:
         await blocking_session.execute(text("SET LOCAL idle_in_transaction_session_timeout = 0"))
         await blocking_session.execute(text("LOCK score_histogram"))
-        worker = start_command("worker")
+        worker_process = start_command("worker")
         await wait_until_blocked(session_factory)
-        worker.kill()
+        worker_process.kill()
 
     start_command("worker")
 
@@ -119,6 +119,7 @@ async def test_alert_arrives_after_database_connections_are_lost(
     async with await connect_device(api_client) as stream:
         write_feed(GOAL_RECORD)
         await stream.send(json.dumps({"acknowledgedKey": (await receive_json(stream))["key"]}))
+
         await session.execute(TERMINATE_COMMAND_CONNECTIONS)
         write_feed(build_live_record(0, 0))
         alert = await receive_json(stream)
@@ -145,7 +146,7 @@ async def test_acknowledged_predictions_survive_lost_database_connections(api_cl
     assert set() < acknowledged_ids <= stored_ids
 
 
-async def test_api_recovers_after_database_connections_are_lost(api_client, session):
+async def test_only_first_request_fails_after_database_connections_are_lost(api_client, session):
     await session.execute(TERMINATE_COMMAND_CONNECTIONS)
 
     responses = [await api_client.get("/health") for _ in range(2)]
@@ -183,10 +184,11 @@ async def test_hanging_smtp_server_blocks_no_other_request(api_client, environme
         for connection in connections:
             connection.close()
     await code_requests
+
     assert response.status_code == 200
 
 
-async def test_logs_hold_no_secret_or_address(
+async def test_logs_contain_no_secret_or_address(
     api_client, sign_in_secrets, start_command, session, log_path
 ):
     password = "correct horse"
@@ -215,6 +217,6 @@ async def test_suspended_import_blocks_predictions_only_until_its_timeout(
         response = await player_client.put(
             f"/predictions/{match.id}", json={"homeGoals": 2, "awayGoals": 1}
         )
-
     await suspended_session.invalidate()
+
     assert response.status_code == 200

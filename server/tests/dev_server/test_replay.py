@@ -60,7 +60,7 @@ def test_ends_with_64_matches_and_172_goals():
     assert (len(matches), sum(len(match["goals"]) for match in matches)) == (64, 172)
 
 
-async def test_every_snapshot_of_advancing_replay_is_valid(import_matches, clock):
+async def test_snapshots_17_hours_apart_import_without_problems(import_matches, clock):
     problems = []
     for advanced_hours in range(0, 450, 17):
         problems += await import_matches(

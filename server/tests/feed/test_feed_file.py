@@ -21,7 +21,7 @@ def valid_feed_file(feed_path):
 
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16"])
-async def test_reads_file_as_windows_editors_save_it(worker, feed_path, session, encoding):
+async def test_reads_crlf_file_in_each_unicode_encoding(worker, feed_path, session, encoding):
     feed_path.write_text(VALID_FEED, encoding=encoding, newline="\r\n")
 
     await worker.poll_feed()
@@ -47,7 +47,7 @@ async def test_logs_cause_of_unreadable_feed(worker, feed_path, caplog, content,
     assert expected_message in caplog.text
 
 
-async def test_unreadable_feed_keeps_time_of_last_good_snapshot(worker, feed_path, session):
+async def test_unreadable_feed_keeps_time_of_last_valid_snapshot(worker, feed_path, session):
     modified_at = NOW - timedelta(minutes=6)
     os.utime(feed_path, (modified_at.timestamp(), modified_at.timestamp()))
     await worker.poll_feed()
@@ -67,7 +67,7 @@ async def test_logs_missing_file_once(worker, feed_path, caplog):
     assert caplog.messages == [f"Feed: cannot read {feed_path}: No such file or directory"]
 
 
-async def test_recovers_when_file_returns(worker, feed_path, session):
+async def test_recovers_when_file_is_recreated(worker, feed_path, session):
     feed_path.unlink()
     await worker.poll_feed()
     feed_path.write_text(VALID_FEED)

@@ -63,7 +63,7 @@ async def test_imports_records_beside_invalid_record(import_matches, session):
     assert (await load_match(session, "44")).away_score == 4
 
 
-async def test_imports_neither_record_with_duplicate_id(import_matches):
+async def test_reports_each_record_with_duplicate_id(import_matches):
     problems = await import_matches(
         build_live_record(1, 0), build_live_record(2, 0, providerId="43 ")
     )
@@ -73,7 +73,7 @@ async def test_imports_neither_record_with_duplicate_id(import_matches):
 
 @pytest.mark.parametrize("started_status", ["live", "halftime", "finished"])
 @pytest.mark.parametrize("status", ["scheduled", "postponed"])
-async def test_started_match_never_reopens(import_matches, started_status, status):
+async def test_rejects_reopening_started_match(import_matches, started_status, status):
     await import_matches(build_live_record(1, 0, status=started_status))
 
     [problem] = await import_matches(build_scheduled_record(status=status))
@@ -81,7 +81,7 @@ async def test_started_match_never_reopens(import_matches, started_status, statu
     assert problem.endswith(f"status is '{status}' but the match has already started")
 
 
-async def test_started_match_does_not_reopen_through_cancellation(import_matches):
+async def test_rejects_reopening_started_match_after_cancellation(import_matches):
     await import_matches(build_live_record(1, 0))
     await import_matches(build_scheduled_record(status="cancelled"))
 
@@ -91,7 +91,7 @@ async def test_started_match_does_not_reopen_through_cancellation(import_matches
 
 
 @pytest.mark.parametrize(("away_team", "expected_value"), [("GER", "GER"), (None, "null")])
-async def test_keeps_teams_of_match_with_predictions(
+async def test_rejects_replacing_team_of_match_with_predictions(
     import_matches, session, player, away_team, expected_value
 ):
     await import_matches(build_scheduled_record())

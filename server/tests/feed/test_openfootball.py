@@ -37,7 +37,9 @@ def convert_match(**overrides):
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig"])
 def test_converts_fixture(encoding):
-    assert convert_sources(build_source(), encoding=encoding) == {
+    feed = convert_sources(build_source(), encoding=encoding)
+
+    assert feed == {
         "tournament": {
             "id": "world-cup-2022",
             "name": "World Cup 2022",
@@ -65,7 +67,9 @@ def test_converts_fixture(encoding):
 async def test_output_imports_without_problems(import_matches):
     feed = convert_sources(build_source(score=[1, 0], goals1=[{"name": "Doan", "minute": "48"}]))
 
-    assert await import_matches(**feed) == []
+    problems = await import_matches(**feed)
+
+    assert problems == []
 
 
 def test_offset_in_time_overrides_time_zone():

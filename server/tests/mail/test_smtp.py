@@ -57,7 +57,7 @@ async def test_delivers_text_and_html_parts(inbox, send_invitation):
 
 
 @pytest.mark.parametrize("party_name", [MARKUP_NAME, "=?utf-8?q?a=0ABcc:_x?=", "{recipient}"])
-async def test_party_name_stays_text_in_subject(inbox, send_invitation, party_name):
+async def test_party_name_is_unchanged_in_subject(inbox, send_invitation, party_name):
     await send_invitation(party_name)
 
     assert inbox.messages[0]["Subject"] == f"Robin invited you to {party_name} on Fanfare"

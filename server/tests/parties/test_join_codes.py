@@ -73,7 +73,7 @@ async def test_replacing_or_disabling_invalidates_code(player_client, guest_clie
     assert get_error(response) == (404, "join_code_not_found")
 
 
-async def test_removed_member_cannot_return_with_old_code(
+async def test_removed_member_cannot_rejoin_with_previous_code(
     player_client, guest_client, guest, party
 ):
     await join_party(guest_client)

@@ -34,12 +34,14 @@ async def test_concurrent_creates_accepts_and_joins_stop_at_20_parties(
 ):
     requests = []
     for index in range(12):
-        coded_party = await create_party(session, await create_user(session), join_code=f"C{index}")
+        join_code_party = await create_party(
+            session, await create_user(session), join_code=f"C{index}"
+        )
         inviting_party = await create_party(session, await create_user(session))
         invitation = await create_invitation(session, inviting_party, guest.email)
         requests += [
             guest_client.post("/parties", json={"name": "Family"}),
-            guest_client.post("/parties/join", json={"joinCode": coded_party.join_code}),
+            guest_client.post("/parties/join", json={"joinCode": join_code_party.join_code}),
             guest_client.post(f"/invites/{invitation.id}/accept"),
         ]
 
@@ -96,8 +98,8 @@ async def test_30_people_sign_up_and_accept_from_one_ip_address(player_client, c
 
     async def sign_up_and_accept(email):
         await client.post("/auth/code/request", json={"email": email})
-        tokens = await client.post("/auth/code/verify", json={"email": email, "code": "123456"})
-        headers = {"Authorization": f"Bearer {tokens.json()['accessToken']}"}
+        response = await client.post("/auth/code/verify", json={"email": email, "code": "123456"})
+        headers = {"Authorization": f"Bearer {response.json()['accessToken']}"}
         [invitation] = (await client.get("/me/challenge", headers=headers)).json()["invitations"]
         return await client.post(f"/invites/{invitation['id']}/accept", headers=headers)
 

@@ -34,7 +34,7 @@ async def test_new_player_has_no_rank_before_first_result(player_client):
         ({"away_team_id": None}, 0),
     ],
 )
-async def test_counts_same_matches_on_both_sides(
+async def test_predicted_count_and_match_count_include_same_matches(
     player_client, player, session, overrides, expected_count
 ):
     await create_prediction(session, player, await create_match(session, **overrides), (1, 0))

@@ -14,7 +14,9 @@ def get_party_rows(player_client, party):
 
 
 async def test_has_no_rank_before_first_result(get_party_rows):
-    assert await get_party_rows("rank", "liveRank") == [("Robin", None, None)]
+    rows = await get_party_rows("rank", "liveRank")
+
+    assert rows == [("Robin", None, None)]
 
 
 async def test_exact_hits_decide_between_equal_points(
@@ -24,7 +26,9 @@ async def test_exact_hits_decide_between_equal_points(
     await add_opponent("Bram", exact_hits=1, minutes_later=2)
     await publish_ranking()
 
-    assert await get_party_rows("rank") == [("Bram", 1), ("Ana", 2), ("Robin", 3)]
+    rows = await get_party_rows("rank")
+
+    assert rows == [("Bram", 1), ("Ana", 2), ("Robin", 3)]
 
 
 async def test_tied_members_share_rank_in_joining_order(
@@ -35,14 +39,18 @@ async def test_tied_members_share_rank_in_joining_order(
     await add_opponent("Cleo", result_hits=1, minutes_later=2)
     await publish_ranking()
 
-    assert await get_party_rows("rank") == [("Ana", 1), ("Bram", 2), ("Cleo", 2), ("Robin", 4)]
+    rows = await get_party_rows("rank")
+
+    assert rows == [("Ana", 1), ("Bram", 2), ("Cleo", 2), ("Robin", 4)]
 
 
 async def test_omits_players_outside_party(get_party_rows, session, publish_ranking):
     await create_totals(session, await create_user(session), exact_hits=9)
     await publish_ranking()
 
-    assert await get_party_rows("rank") == [("Robin", 1)]
+    rows = await get_party_rows("rank")
+
+    assert rows == [("Robin", 1)]
 
 
 async def test_live_rank_adds_all_matches_in_play(
@@ -57,7 +65,9 @@ async def test_live_rank_adds_all_matches_in_play(
         session, player, await create_started_match(session, "halftime", (0, 0)), (1, 1)
     )
 
-    assert await get_party_rows("points", "rank", "livePoints", "liveRank") == [
+    rows = await get_party_rows("points", "rank", "livePoints", "liveRank")
+
+    assert rows == [
         ("Ana", 4, 1, 0, 2),
         ("Robin", 0, 2, 4, 1),
     ]
@@ -69,7 +79,9 @@ async def test_unstarted_match_adds_no_live_points(get_party_rows, session, play
         session, player, await create_started_match(session, status, (0, 0)), (0, 0)
     )
 
-    assert await get_party_rows("livePoints") == [("Robin", 0)]
+    rows = await get_party_rows("livePoints")
+
+    assert rows == [("Robin", 0)]
 
 
 async def test_global_ranking_includes_player_who_signed_up_after_scoring(
@@ -85,20 +97,24 @@ async def test_global_ranking_includes_player_who_signed_up_after_scoring(
 
 
 @pytest.fixture
-async def large_leaderboard(player_client, add_opponent, publish_ranking):
+async def large_ranking(add_opponent, publish_ranking):
     """101 players tied on one point, and a later one with two."""
     for index in range(1, 102):
         await add_opponent(f"Tied {index}", minutes_later=index, result_hits=1)
     await add_opponent("Leader", minutes_later=200, result_hits=2)
     await publish_ranking()
-    return (await player_client.get("/leaderboard")).json()
 
 
-async def test_global_ranking_lists_top_100(large_leaderboard):
-    names = [row["displayName"] for row in large_leaderboard["rows"]]
+@pytest.mark.usefixtures("large_ranking")
+async def test_global_ranking_lists_top_100(player_client):
+    response = await player_client.get("/leaderboard")
 
+    names = [row["displayName"] for row in response.json()["rows"]]
     assert names == ["Leader", *(f"Tied {index}" for index in range(1, 100))]
 
 
-async def test_global_ranking_has_own_row_outside_top_100(large_leaderboard):
-    assert select_fields([large_leaderboard["ownRow"]], "displayName", "rank") == [("Robin", 103)]
+@pytest.mark.usefixtures("large_ranking")
+async def test_global_ranking_has_own_row_outside_top_100(player_client):
+    response = await player_client.get("/leaderboard")
+
+    assert select_fields([response.json()["ownRow"]], "displayName", "rank") == [("Robin", 103)]

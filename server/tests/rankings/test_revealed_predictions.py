@@ -37,7 +37,9 @@ async def test_counts_outcomes_of_all_players(player_client, session, live_match
     for score in [(1, 0), (3, 2), (4, 0), (1, 1), (0, 1), (0, 2)]:
         await create_prediction(session, await create_user(session), live_match, score)
 
-    assert await get_outcome_counts(player_client, live_match) == {"home": 3, "draw": 1, "away": 2}
+    outcome_counts = await get_outcome_counts(player_client, live_match)
+
+    assert outcome_counts == {"home": 3, "draw": 1, "away": 2}
 
 
 async def test_counts_outcomes_once_per_match(player_client, player, session, live_match):
@@ -46,13 +48,17 @@ async def test_counts_outcomes_once_per_match(player_client, player, session, li
     await session.execute(delete(Prediction))
     await session.commit()
 
-    assert await get_outcome_counts(player_client, live_match) == {"home": 1, "draw": 0, "away": 0}
+    outcome_counts = await get_outcome_counts(player_client, live_match)
+
+    assert outcome_counts == {"home": 1, "draw": 0, "away": 0}
 
 
 async def test_concurrent_first_requests_succeed(player_client, live_match):
     requests = (player_client.get(f"/matches/{live_match.id}/predictions") for _ in range(10))
 
-    assert count_statuses(await asyncio.gather(*requests)) == {200: 10}
+    responses = await asyncio.gather(*requests)
+
+    assert count_statuses(responses) == {200: 10}
 
 
 async def test_deleted_account_is_subtracted_from_outcome_counts(
@@ -86,7 +92,7 @@ async def test_lists_members_by_points_at_current_score(
 
 async def test_lists_only_parties_of_caller(player_client, player, session, party, live_match):
     await create_party(session, player, name="Family")
-    await create_party(session, await create_user(session), name="Strangers")
+    await create_party(session, await create_user(session), name="Book Club")
 
     response = await player_client.get(f"/matches/{live_match.id}/predictions")
 
@@ -107,8 +113,8 @@ async def test_member_history_has_finished_matches_only(
 
 
 async def test_member_history_refuses_player_outside_party(player_client, session, party):
-    stranger = await create_user(session)
+    non_member = await create_user(session)
 
-    response = await player_client.get(f"/parties/{party.id}/members/{stranger.id}/predictions")
+    response = await player_client.get(f"/parties/{party.id}/members/{non_member.id}/predictions")
 
     assert get_error(response) == (404, "member_not_found")

@@ -59,7 +59,7 @@ async def test_adds_result_to_totals(
 @pytest.mark.parametrize(
     ("predicted_score", "expected_points"), [((3, 3), 3), ((2, 2), 1), ((2, 1), 0), ((7, 5), 0)]
 )
-async def test_shootout_leaves_a_draw(
+async def test_scores_match_decided_by_shootout_as_draw(
     predict_score, import_matches, player_client, predicted_score, expected_points
 ):
     await predict_score(*predicted_score)

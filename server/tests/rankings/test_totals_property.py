@@ -102,8 +102,8 @@ async def test_stored_ranking_equals_recomputation(
 
     expected_rows = compute_rows(predictions_by_user, results)
     async with session_factory() as session:
-        boards = [await get_global_leaderboard(session, row[0]) for row in expected_rows]
+        leaderboards = [await get_global_leaderboard(session, row[0]) for row in expected_rows]
         challenge = await get_challenge(session, user_ids[0], NOW)
-    assert [convert_row(row) for row in boards[0].rows] == expected_rows
-    assert [convert_row(board.own_row) for board in boards] == expected_rows
+    assert [convert_row(row) for row in leaderboards[0].rows] == expected_rows
+    assert [convert_row(leaderboard.own_row) for leaderboard in leaderboards] == expected_rows
     assert challenge.player_count == len(expected_rows)

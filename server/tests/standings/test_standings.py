@@ -12,7 +12,9 @@ async def get_standings(client):
 
 
 async def test_is_empty_before_first_import(client):
-    assert await get_standings(client) == []
+    standings = await get_standings(client)
+
+    assert standings == []
 
 
 async def test_counts_finished_match(client, import_matches):
@@ -37,7 +39,7 @@ async def test_counts_finished_match(client, import_matches):
     "record",
     [build_scheduled_record(), build_live_record(1, 0), build_finished_record(1, 0, stage="final")],
 )
-async def test_counts_no_other_match(client, import_matches, record):
+async def test_ignores_unfinished_or_knockout_match(client, import_matches, record):
     await import_matches(record)
 
     assert [row["played"] for row in await get_standings(client)] == [0, 0, 0, 0]
