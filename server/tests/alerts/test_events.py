@@ -3,7 +3,6 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
-from fanfare.alerts.events import delete_expired_events
 from fanfare.models.alert import SentAlert
 from tests.feed_builders import (
     GOAL,
@@ -203,12 +202,13 @@ async def test_delivers_alert_until_it_expires(
 
 @pytest.mark.parametrize(("age_hours", "expected_row_count"), [(24, 1), (25, 0)])
 async def test_deletes_rows_a_day_after_expiry(
-    device, import_matches, clock, session, age_hours, expected_row_count
+    device, import_matches, worker, clock, session, age_hours, expected_row_count
 ):
     await import_matches(GOAL_RECORD)
     await device.receive_alerts()
+    clock.advance_time(timedelta(hours=age_hours))
 
-    await delete_expired_events(session, clock.now() + timedelta(hours=age_hours))
+    await worker.delete_expired_rows()
 
     assert len((await session.scalars(select(SentAlert))).all()) == expected_row_count
 

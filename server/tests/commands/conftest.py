@@ -16,6 +16,19 @@ def log_path(tmp_path):
 
 
 @pytest.fixture
+def wait_for_log(log_path):
+    """A function that returns once the commands have logged `text` `min_count` times."""
+
+    async def wait_for_log(text, min_count=1):
+        async def is_logged():
+            return log_path.read_text().count(text) >= min_count
+
+        await wait_until(is_logged)
+
+    return wait_for_log
+
+
+@pytest.fixture
 def write_feed(feed_path):
     return lambda *records: feed_path.write_text(json.dumps(build_feed(*records)))
 

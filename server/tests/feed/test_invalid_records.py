@@ -71,6 +71,12 @@ async def test_reports_each_record_with_duplicate_id(import_matches):
     assert problems == ["match providerId='43': providerId is not unique"] * 2
 
 
+async def test_stores_neither_record_with_duplicate_id(import_matches, session):
+    await import_matches(build_live_record(1, 0), build_live_record(2, 0, providerId="43 "))
+
+    assert await load_match(session) is None
+
+
 @pytest.mark.parametrize("started_status", ["live", "halftime", "finished"])
 @pytest.mark.parametrize("status", ["scheduled", "postponed"])
 async def test_rejects_reopening_started_match(import_matches, started_status, status):

@@ -18,9 +18,10 @@ async def join_party(client, join_code=JOIN_CODE):
 
 
 async def test_generates_ten_unambiguous_characters(player_client, party):
-    response = await player_client.post(f"/parties/{party.id}/join-code")
+    responses = [await player_client.post(f"/parties/{party.id}/join-code") for _ in range(50)]
 
-    assert re.fullmatch(r"[2-9A-HJKMNP-Z]{10}", response.json()["joinCode"])
+    join_codes = [response.json()["joinCode"] for response in responses]
+    assert [code for code in join_codes if not re.fullmatch(r"[2-9A-HJKMNP-Z]{10}", code)] == []
 
 
 @pytest.mark.parametrize(

@@ -2,13 +2,13 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import update
+from sqlalchemy import text, update
 
 from fanfare.core.locks import AdvisoryLock, acquire_exclusive_lock
 from fanfare.models.match import Match
 from tests.builders import NOW, create_match
 from tests.responses import count_statuses
-from tests.waiting import wait_until_blocked
+from tests.waiting import TIMEOUT_SECONDS, wait_until_blocked
 
 
 async def put_prediction(client, match):
@@ -79,3 +79,17 @@ async def test_rejects_prediction_during_import_that_starts_match(
         await wait_until_blocked(session_factory)
 
     assert (await request).status_code == 409
+
+
+async def test_suspended_import_blocks_prediction_only_until_idle_timeout(
+    player_client, session, session_factory
+):
+    match = await create_match(session)
+    import_session = session_factory()
+    await acquire_exclusive_lock(import_session, AdvisoryLock.MATCHES)
+    await import_session.execute(text("SET LOCAL idle_in_transaction_session_timeout = '200ms'"))
+
+    response = await asyncio.wait_for(put_prediction(player_client, match), TIMEOUT_SECONDS)
+    await import_session.invalidate()
+
+    assert response.status_code == 200

@@ -1,6 +1,13 @@
 import pytest
 
-from tests.builders import NOW, create_match, create_party, create_prediction, create_totals
+from tests.builders import (
+    NOW,
+    create_match,
+    create_party,
+    create_prediction,
+    create_totals,
+    create_user,
+)
 from tests.responses import select_fields
 
 
@@ -60,6 +67,22 @@ async def test_ranks_player_without_points_last(player_client, add_opponent, pub
     challenge = (await player_client.get("/me/challenge")).json()
 
     assert (challenge["globalRank"], challenge["playerCount"]) == (3, 3)
+
+
+async def test_sign_up_increments_player_count(player_client, client):
+    await client.post("/auth/code/request", json={"email": "ana@example.com"})
+
+    await client.post("/auth/code/verify", json={"email": "ana@example.com", "code": "123456"})
+
+    assert (await player_client.get("/me/challenge")).json()["playerCount"] == 2
+
+
+async def test_account_deletion_decrements_player_count(player_client, session, create_client):
+    other_client = await create_client(await create_user(session))
+
+    await other_client.delete("/account")
+
+    assert (await player_client.get("/me/challenge")).json()["playerCount"] == 1
 
 
 async def test_names_leader_of_party(
