@@ -4,6 +4,7 @@ import json
 
 from fanfare.core.services import FeedSnapshot
 
+TOURNAMENT = {"id": "world-cup-2022", "name": "World Cup 2022", "tieBreak": "goalDifference"}
 TEAMS = [
     {"shortCode": "JPN", "name": "Japan", "groupCode": "E"},
     {"shortCode": "ESP", "name": "Spain", "groupCode": "E"},
@@ -22,8 +23,7 @@ class StaticFeed:
 
 
 def build_feed(*records, **overrides):
-    tournament = {"id": "world-cup-2022", "name": "World Cup 2022", "tieBreak": "goalDifference"}
-    return {"tournament": tournament, "teams": TEAMS, "matches": records} | overrides
+    return {"tournament": TOURNAMENT, "teams": TEAMS, "matches": records} | overrides
 
 
 def build_scheduled_record(**overrides):

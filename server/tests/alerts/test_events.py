@@ -86,6 +86,15 @@ async def test_alerts_equal_goal_ids_of_two_live_matches(device, import_matches)
     assert [alert["homeTeamId"] for alert in await device.receive_alerts()] == ["JPN", "CRC"]
 
 
+async def test_alerts_goal_added_between_two_halftime_records(device, import_matches):
+    await import_matches(build_live_record(0, 0, status="halftime"))
+    goal = build_goal("JPN", 45, stoppageMinute=2)
+
+    await import_matches(build_live_record(1, 0, status="halftime", goals=[goal]))
+
+    assert await device.receive_types() == ["goal"]
+
+
 async def test_editing_goal_sends_nothing(device, import_matches):
     await import_matches(GOAL_RECORD)
     await device.receive_alerts()

@@ -21,6 +21,10 @@ async def verify_code(client, code="123456", email=EMAIL):
     return await client.post("/auth/code/verify", json={"email": email, "code": code})
 
 
+def describe_response(response):
+    return response.status_code, dict(response.headers), response.content
+
+
 async def test_first_verified_code_creates_account(client):
     await request_code(client)
 
@@ -88,6 +92,23 @@ async def test_rejects_wrong_code(client):
     response = await verify_code(client, "654321")
 
     assert get_error(response) == (401, "wrong_code")
+
+
+async def test_code_request_does_not_reveal_account(client, player):
+    known_address_response = await request_code(client, player.email)
+    unknown_address_response = await request_code(client, EMAIL)
+
+    assert describe_response(known_address_response) == describe_response(unknown_address_response)
+
+
+async def test_wrong_code_does_not_reveal_account(client, player):
+    await request_code(client, player.email)
+    await request_code(client, EMAIL)
+
+    known_address_response = await verify_code(client, "654321", player.email)
+    unknown_address_response = await verify_code(client, "654321", EMAIL)
+
+    assert describe_response(known_address_response) == describe_response(unknown_address_response)
 
 
 async def test_rejects_code_after_ten_minutes(client, clock):

@@ -6,7 +6,9 @@ import httpx
 import pytest
 
 from dev.processes import FANFARE_COMMAND, build_environment, find_free_port, run_process
-from tests.feed_builders import build_feed
+from tests.builders import create_prediction
+from tests.feed_builders import build_feed, build_finished_record, build_scheduled_record
+from tests.queries import load_match
 from tests.waiting import TIMEOUT_SECONDS, wait_until
 
 
@@ -31,6 +33,13 @@ def wait_for_log(log_path):
 @pytest.fixture
 def write_feed(feed_path):
     return lambda *records: feed_path.write_text(json.dumps(build_feed(*records)))
+
+
+@pytest.fixture
+async def unscored_exact_prediction(import_matches, session, player, write_feed):
+    await import_matches(build_scheduled_record())
+    await create_prediction(session, player, await load_match(session), (2, 1))
+    write_feed(build_finished_record(2, 1))
 
 
 @pytest.fixture

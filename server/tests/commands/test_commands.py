@@ -2,7 +2,9 @@ import json
 import signal
 
 import pytest
+from sqlalchemy import select
 
+from fanfare.models.ranking import ScoreTotal
 from tests.feed_builders import OTHER_FIXTURE, build_finished_record
 from tests.queries import load_match
 from tests.waiting import TIMEOUT_SECONDS, wait_until
@@ -50,6 +52,13 @@ async def test_import_stores_feed_file(run_command, write_feed, session):
     assert (result.returncode, (await load_match(session)).home_score) == (0, 2)
 
 
+@pytest.mark.usefixtures("unscored_exact_prediction")
+async def test_import_scores_predictions(run_command, session):
+    run_command("import-feed")
+
+    assert await session.scalar(select(ScoreTotal.points)) == 3
+
+
 def test_import_prints_one_line_per_problem(run_command, write_feed):
     write_feed(build_finished_record(None, 1), build_finished_record(1, None, **OTHER_FIXTURE))
 
@@ -79,6 +88,15 @@ def test_converter_prints_feed(run_command, tmp_path):
     )
 
     assert json.loads(result.stdout)["matches"][0]["kickoffUtc"] == "2024-07-14T19:00:00Z"
+
+
+async def test_serves_on_loopback_by_default(
+    start_command, wait_for_log, log_path, unused_tcp_port
+):
+    start_command("serve", "--port", str(unused_tcp_port))
+    await wait_for_log("Serving on")
+
+    assert f"Serving on 127.0.0.1:{unused_tcp_port}" in log_path.read_text()
 
 
 async def test_worker_exits_cleanly_on_sigterm(start_command, write_feed, session):

@@ -15,13 +15,12 @@ from fanfare.models.match import Match
 from fanfare.models.prediction import Prediction
 from fanfare.models.ranking import ScoreTotal
 from tests.api_requests import invite_addresses
-from tests.builders import create_match, create_prediction
+from tests.builders import create_match
 from tests.feed_builders import (
     GOAL_RECORD,
     OTHER_FIXTURE,
     build_finished_record,
     build_live_record,
-    build_scheduled_record,
 )
 from tests.queries import load_match
 from tests.smtp_server import run_smtp_server
@@ -52,13 +51,6 @@ async def sign_in_secrets(api_client, environment):
     ).json()
     api_client.headers["Authorization"] = f"Bearer {tokens['accessToken']}"
     return [code, tokens["accessToken"], tokens["refreshToken"]]
-
-
-@pytest.fixture
-async def unscored_exact_prediction(import_matches, session, player, write_feed):
-    await import_matches(build_scheduled_record())
-    await create_prediction(session, player, await load_match(session), (2, 1))
-    write_feed(build_finished_record(2, 1))
 
 
 async def connect_device(api_client):

@@ -1,9 +1,10 @@
+import json
 from datetime import UTC, datetime, timedelta
 
 import pytest
 
 from dev.replay import build_feed
-from dev.replay_feed import compute_initial_shift
+from dev.replay_feed import ReplayFeed, advance_replay, compute_initial_shift
 
 
 def get_matches(tournament_time):
@@ -68,3 +69,19 @@ async def test_snapshots_17_hours_apart_import_without_problems(import_matches, 
         )
 
     assert problems == []
+
+
+async def read_kickoffs(score_feed):
+    matches = json.loads((await score_feed.read_snapshot()).content)["matches"]
+    return [datetime.fromisoformat(match["kickoffUtc"]) for match in matches]
+
+
+async def test_advancing_by_45_minutes_moves_every_kickoff_earlier(dev_session_factory, clock):
+    score_feed = ReplayFeed(dev_session_factory, clock)
+    initial_kickoffs = await read_kickoffs(score_feed)
+
+    async with dev_session_factory.begin() as session:
+        await advance_replay(session, timedelta(minutes=45))
+
+    kickoff_pairs = zip(initial_kickoffs, await read_kickoffs(score_feed), strict=True)
+    assert {initial - current for initial, current in kickoff_pairs} == {timedelta(minutes=45)}

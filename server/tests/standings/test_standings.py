@@ -3,7 +3,13 @@ from datetime import timedelta
 import pytest
 
 from dev.replay import FINAL_FEED
-from tests.feed_builders import build_finished_record, build_live_record, build_scheduled_record
+from tests.feed_builders import (
+    TEAMS,
+    TOURNAMENT,
+    build_finished_record,
+    build_live_record,
+    build_scheduled_record,
+)
 from tests.responses import select_fields
 
 
@@ -49,6 +55,35 @@ async def test_marks_team_that_appears_in_knockout_match(client, import_matches)
     await import_matches(build_scheduled_record(stage="r16", groupCode=None, awayTeam=None))
 
     assert [row["teamId"] for row in await get_standings(client) if row["isQualified"]] == ["JPN"]
+
+
+@pytest.mark.parametrize(
+    ("tie_break", "expected_order"),
+    [
+        ("goalDifference", ["ESP", "JPN", "GER", "CRC"]),
+        ("headToHead", ["JPN", "ESP", "GER", "CRC"]),
+    ],
+)
+async def test_applies_tie_break_of_feed(client, import_matches, tie_break, expected_order):
+    await import_matches(
+        build_finished_record(2, 1, homeTeam="JPN", awayTeam="ESP"),
+        build_finished_record(7, 0, homeTeam="ESP", awayTeam="CRC", providerId="44"),
+        tournament=TOURNAMENT | {"tieBreak": tie_break},
+    )
+
+    standings = await get_standings(client)
+
+    assert [row["teamId"] for row in standings] == expected_order
+
+
+async def test_applies_tie_break_ranks_of_feed(client, import_matches):
+    ranks = {"JPN": 3, "ESP": 1, "CRC": 4, "GER": 2}
+    teams = [team | {"tieBreakRank": ranks[team["shortCode"]]} for team in TEAMS]
+    await import_matches(teams=teams)
+
+    standings = await get_standings(client)
+
+    assert [row["teamId"] for row in standings] == ["ESP", "GER", "JPN", "CRC"]
 
 
 async def test_orders_group_h_of_2022(client, import_matches, clock):
