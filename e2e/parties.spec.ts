@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import {
   confirmDialog,
+  expectLeaderboard,
   fillField,
   getButton,
   getVisibleText,
@@ -19,12 +20,6 @@ async function createParty(page, name) {
   await pressButtons(page, 'Create party');
   await fillField(page, 'Party name', name);
   await pressButtons(page, 'Save');
-}
-
-function expectLeaderboard(page, expectedLabels) {
-  const readLabels = () =>
-    getButton(page, / exact · /).evaluateAll(rows => rows.map(row => row.ariaLabel));
-  return expect.poll(readLabels).toEqual(expectedLabels.map(label => expect.stringMatching(label)));
 }
 
 test('acceptance 8: an invitee signs up, accepts and appears on the leaderboard', async ({

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { en } from '../../src/ui/shared/i18n/en';
 import { es } from '../../src/ui/shared/i18n/es';
 import { nl } from '../../src/ui/shared/i18n/nl';
@@ -10,12 +12,14 @@ const VARIANTS = {
   light: { ...LARGE_PHONE, text: en, locale: 'en-US', colorScheme: 'light' },
   dutch: { ...SMALL_PHONE, text: nl, locale: 'nl-NL', colorScheme: 'light' },
   spanish: { ...SMALL_PHONE, text: es, locale: 'es-ES', colorScheme: 'dark' },
+  'large-text': { ...LARGE_PHONE, text: nl, locale: 'nl-NL', colorScheme: 'light', fontScale: 2 },
 };
 const TRANSITION_MS = 700;
 
 /**
  * Defines one test per variant. `visitScreens` gets the variant's translations as `text`, and
- * `takeScreenshot`, which writes `screenshots/<variant>/<name>.png` for the phone opened last.
+ * `takeScreenshot`, which writes `screenshots/<variant>/<name>.png` for the phone opened last and
+ * checks the size and label of every control.
  */
 export function defineScreenshots(title, visitScreens) {
   for (const [variantName, { text, insets, ...deviceOptions }] of Object.entries(VARIANTS)) {
@@ -41,11 +45,25 @@ export function defineScreenshots(title, visitScreens) {
           path: `screenshots/${variantName}/${name}.png`,
           animations: 'disabled',
         });
+        expect.soft(await page.evaluate(listInaccessibleControls), name).toEqual([]);
       }
 
       await visitScreens({ server, openPhone, takeScreenshot, text });
     });
   }
+}
+
+/** Runs in the browser. Returns the controls that have no label or are smaller than 44 dp. */
+function listInaccessibleControls() {
+  const controls = document.querySelectorAll(
+    'button, input, textarea, [role=radio], [role=switch], [role=tab]',
+  );
+  return [...controls]
+    .filter(control => control.checkVisibility())
+    .filter(
+      control => !control.ariaLabel || Math.min(control.offsetWidth, control.offsetHeight) < 44,
+    )
+    .map(control => control.outerHTML);
 }
 
 export function matchPrefix(label) {

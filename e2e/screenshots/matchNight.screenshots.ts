@@ -15,9 +15,12 @@ defineScreenshots(
     await takeScreenshot('now-live');
     await openTab(page, text.home.results);
     await takeScreenshot('results');
+    await getButton(page, / 1–2 /).first().click();
+    await takeScreenshot('match-finished');
+    await pressButtons(page, text.common.back);
     await pressButtons(page, text.calendar.title);
     await takeScreenshot('calendar');
-    await page.getByRole('radio', { name: text.stages.r16 }).click();
+    await page.getByRole('radio', { name: text.rounds.r16 }).click();
     await takeScreenshot('calendar-filtered');
     await pressButtons(page, text.common.back, text.standings.title);
     await scrollToTop(page.getByRole('heading', { name: / D$/ }));
@@ -38,6 +41,8 @@ defineScreenshots(
     await page.getByRole('slider').first().getByRole('button').last().click();
     await page.getByText(text.prediction.saved).waitFor();
     await takeScreenshot('predict-batch');
+    await page.getByRole('switch').click();
+    await takeScreenshot('predict-batch-with-predicted');
   },
 );
 

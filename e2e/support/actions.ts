@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { SIGN_IN_CODE } from './testServer';
 
 const FRAME_SECONDS = 0.016;
@@ -65,4 +67,10 @@ export async function swipeHorizontally(
     await dispatchTouch('touchMove', [{ x, y: 400 + (frame % 2) }]);
   }
   await dispatchTouch('touchEnd', []);
+}
+
+export function expectLeaderboard(page, expectedLabels) {
+  const readLabels = () =>
+    getButton(page, / exact · /).evaluateAll(rows => rows.map(row => row.ariaLabel));
+  return expect.poll(readLabels).toEqual(expectedLabels.map(label => expect.stringMatching(label)));
 }

@@ -52,6 +52,22 @@ function storeTokensOnce(tokens) {
   }
 }
 
+function setFontScaleOption(fontScale) {
+  const url = new URL(location.href);
+  url.searchParams.set('fontScale', fontScale);
+  history.replaceState(null, '', url);
+}
+
+function collectConsoleProblems(page, problems) {
+  page.on('pageerror', error => problems.push(error.message));
+  page.on('console', message => {
+    // Chromium's own reports of failed requests have no arguments.
+    if (['error', 'warning'].includes(message.type()) && message.args().length > 0) {
+      problems.push(message.text());
+    }
+  });
+}
+
 type Fixtures = { server: TestServer; openApp(options?): Promise<Page> };
 
 export const test = base.extend<Fixtures, { apiPort: number }>({
@@ -83,24 +99,25 @@ export const test = base.extend<Fixtures, { apiPort: number }>({
   async openApp({ browser, server: _server }, provide) {
     const contexts = [];
     const consoleProblems = [];
-    await provide(async ({ tokens, link = '/', ...contextOptions } = {}) => {
-      const context = await browser.newContext({ ...PHONE, ...contextOptions });
-      contexts.push(context);
-      await context.route(`${PREVIEW_URL}/**`, servePreviewFile);
-      const page = await context.newPage();
-      if (tokens) {
-        await page.addInitScript(storeTokensOnce, tokens);
-      }
-      page.on('pageerror', error => consoleProblems.push(error.message));
-      page.on('console', message => {
-        // Chromium's own reports of failed requests have no arguments.
-        if (['error', 'warning'].includes(message.type()) && message.args().length > 0) {
-          consoleProblems.push(message.text());
+    await provide(
+      async ({ tokens, link = '/', fontScale, expectsCrash, ...contextOptions } = {}) => {
+        const context = await browser.newContext({ ...PHONE, ...contextOptions });
+        contexts.push(context);
+        await context.route(`${PREVIEW_URL}/**`, servePreviewFile);
+        const page = await context.newPage();
+        if (tokens) {
+          await page.addInitScript(storeTokensOnce, tokens);
         }
-      });
-      await page.goto(link);
-      return page;
-    });
+        if (fontScale) {
+          await page.addInitScript(setFontScaleOption, fontScale);
+        }
+        if (!expectsCrash) {
+          collectConsoleProblems(page, consoleProblems);
+        }
+        await page.goto(link);
+        return page;
+      },
+    );
     await Promise.all(contexts.map(context => context.close()));
     expect([...new Set(consoleProblems)]).toEqual([]);
   },

@@ -2,7 +2,7 @@ import { useSyncExternalStore, useMemo } from 'react';
 import { createContext, type PropsWithChildren, type ReactNode, use, useState } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { type Device } from '@domain/services';
+import type { Device } from '@domain/services';
 
 import { Column } from './Flex';
 
@@ -27,4 +27,8 @@ export function AppSizeProvider({
 
 export function useAppSize(): AppSize {
   return use(AppSizeContext);
+}
+
+export function useTextScale(maxScale: number): number {
+  return Math.min(useAppSize().fontScale, maxScale);
 }

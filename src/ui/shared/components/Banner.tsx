@@ -11,6 +11,9 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
+// A banner does not scroll, so it must leave room for the content.
+const MAX_TEXT_SCALE = 1.5;
+
 type BannerProps = { icon: IconName; text: string; action?: { label: string; onPress(): void } };
 
 export function Banner({ icon, text, action }: BannerProps): ReactNode {
@@ -19,12 +22,24 @@ export function Banner({ icon, text, action }: BannerProps): ReactNode {
   return (
     <Row role="alert" style={[styles.banner, { backgroundColor: colors.accentTint }]}>
       <Icon name={icon} color="accent" />
-      <Typography variant="captionStrong" color="accent" fill style={styles.text}>
+      <Typography
+        variant="captionStrong"
+        color="accent"
+        maxScale={MAX_TEXT_SCALE}
+        fill
+        style={styles.text}
+      >
         {text}
       </Typography>
       {action && (
         <Touchable role="button" label={action.label} onPress={() => action.onPress()}>
-          <Typography variant="captionStrong" color="accent" align="right" style={styles.action}>
+          <Typography
+            variant="captionStrong"
+            color="accent"
+            maxScale={MAX_TEXT_SCALE}
+            align="right"
+            style={styles.action}
+          >
             {action.label}
           </Typography>
         </Touchable>

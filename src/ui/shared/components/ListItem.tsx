@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
 import { joinPhrases } from '@ui/shared/i18n/formatText';
 import { DISABLED_OPACITY, SPACING } from '@ui/shared/theme/metrics';
 import { useTheme } from '@ui/shared/theme/useTheme';
@@ -46,6 +47,8 @@ export function ListItem({
   onPress,
 }: ListItemProps): ReactNode {
   const { colors } = useTheme();
+  // With large text, `trailing` moves below a title that needs the whole width.
+  const { isVeryNarrow } = useContentWidth();
   const style = [
     LIST_ITEM_STYLE,
     isSelected && { backgroundColor: colors.primaryTint },
@@ -74,8 +77,9 @@ export function ListItem({
             {value}
           </Typography>
         )}
+        {isVeryNarrow && trailing}
       </Row>
-      {trailing}
+      {!isVeryNarrow && trailing}
     </>
   );
 

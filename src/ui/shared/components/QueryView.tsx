@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { isRefusal } from '@data/api/ApiError';
 import { formatError } from '@ui/shared/i18n/formatText';
+import { useAppNavigation } from '@ui/shared/routes';
 
-import { useAppNavigation } from '../routes';
 import { Column } from './Flex';
 import { ScrollBody } from './ScrollBody';
 import { StateView } from './StateView';
@@ -56,13 +56,14 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
       />
     );
   }
-  if (query.isError) {
+  // A retry resets the status, and the card would alternate with the skeleton.
+  if (query.isError || query.isFetchedAfterMount) {
     return (
       <StateView
         icon="wifi-alert"
         title={t('connection.loadFailed')}
         message={t('connection.loadFailedHint')}
-        action={retryAction}
+        action={{ ...retryAction, isBusy: query.isFetching }}
       />
     );
   }

@@ -1,9 +1,10 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+
+import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
 
 import { Chip } from './Chip';
 import { Column, Row } from './Flex';
-import { useContentWidth } from '../hooks/useContentWidth';
 
 type SegmentedControlProps<Option> = {
   options: readonly Option[];

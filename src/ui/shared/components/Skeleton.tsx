@@ -45,12 +45,12 @@ export function MatchListSkeleton({ rowCount = 6 }: { rowCount?: number }): Reac
     <ListCard>
       {Array.from({ length: rowCount }, (_, index) => (
         <Column key={index} align="center" style={styles.matchRow}>
-          <Row>
-            <Placeholder width={64} height={14} />
+          <Row justify="center" style={styles.teams}>
+            <Placeholder width="20%" height={14} />
             <Placeholder width={FLAG_SIZES.sm} height={FLAG_SIZES.sm} />
             <Placeholder width={56} height={22} />
             <Placeholder width={FLAG_SIZES.sm} height={FLAG_SIZES.sm} />
-            <Placeholder width={64} height={14} />
+            <Placeholder width="20%" height={14} />
           </Row>
           <Placeholder width={120} height={12} />
         </Column>
@@ -86,5 +86,6 @@ export function ProfileHeroSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   profile: { paddingVertical: SPACING.xl },
+  teams: { alignSelf: 'stretch', paddingHorizontal: SPACING.lg },
   matchRow: { paddingVertical: SPACING.md },
 });

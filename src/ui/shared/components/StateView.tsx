@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@ui/shared/theme/metrics';
 
+import type { ButtonProps } from './Button';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Column } from './Flex';
@@ -15,7 +16,7 @@ type StateViewProps = {
   icon: IconName;
   title: string;
   message: string | undefined;
-  action?: { label: string; onPress(): void };
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'isBusy'>;
 };
 
 /** The card for an empty, failed or offline screen. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppData } from '@data/appData';
+import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
 import { DISABLED_OPACITY } from '@ui/shared/theme/metrics';
 
 import { Column, Row } from './Flex';
@@ -29,6 +30,7 @@ export function Stepper({
 }: StepperProps): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useAppData().services;
+  const { isNarrow } = useContentWidth();
   const valueText = String(value ?? '–');
   const increaseLabel = t('common.increase', { name: label });
   const decreaseLabel = t('common.decrease', { name: label });
@@ -51,7 +53,7 @@ export function Stepper({
       {valueText}
     </Typography>
   );
-  const buttonStyle = [isLarge && styles.largeButton, isDisabled && styles.disabled];
+  const buttonStyle = [isLarge && !isNarrow && styles.largeButton, isDisabled && styles.disabled];
   return (
     <Column
       accessible

@@ -12,6 +12,7 @@ import { CONTROL_HEIGHT, RADII, SPACING } from '@ui/shared/theme/metrics';
 import { INPUT_TEXT_STYLE, TEXT_VARIANTS } from '@ui/shared/theme/typography';
 import { useTheme } from '@ui/shared/theme/useTheme';
 
+import { useTextScale } from './AppSizeProvider';
 import { ErrorText } from './ErrorText';
 import { Column, Row } from './Flex';
 import { Typography } from './Typography';
@@ -49,6 +50,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
+  const scale = useTextScale(TEXT_VARIANTS.body.maxScale);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column>
@@ -64,10 +66,14 @@ export function TextField({
           autoCorrect={false}
           placeholderTextColor={colors.muted}
           selectionColor={Platform.select({ ios: colors.primary })}
-          maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
+          allowFontScaling={false}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[INPUT_TEXT_STYLE, styles.input, { color: colors.text }]}
+          style={[
+            INPUT_TEXT_STYLE,
+            styles.input,
+            { color: colors.text, fontSize: INPUT_TEXT_STYLE.fontSize * scale },
+          ]}
           {...props}
         />
         {trailing}

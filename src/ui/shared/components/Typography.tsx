@@ -5,7 +5,7 @@ import type { ColorName } from '@ui/shared/theme/colors';
 import { TEXT_VARIANTS, type TextVariant } from '@ui/shared/theme/typography';
 import { useTheme } from '@ui/shared/theme/useTheme';
 
-import { useAppSize } from './AppSizeProvider';
+import { useTextScale } from './AppSizeProvider';
 
 export type TypographyProps = TextProps & {
   variant?: TextVariant;
@@ -28,7 +28,7 @@ export function Typography({
 }: TypographyProps): ReactNode {
   const { colors } = useTheme();
   const { fontSize, lineHeight, style: variantStyle } = TEXT_VARIANTS[variant];
-  const scale = Math.min(useAppSize().fontScale, maxScale);
+  const scale = useTextScale(maxScale);
   return (
     <Text
       // Android applies `maxFontSizeMultiplier` to the font size but not to the line height.

@@ -134,7 +134,7 @@ export const en = {
     none: 'None',
     clear: 'No favourite team',
     promptTitle: 'Who do you support?',
-    promptHint: 'Pick your team to get its alerts, its fixtures and the horn.',
+    promptHint: 'Pick a team for its alerts, fixtures and the horn.',
     search: 'Search teams',
     noMatches: 'No team found',
     noMatchesHint: 'Only teams in this tournament are listed.',
@@ -169,6 +169,8 @@ export const en = {
     rules: 'Exact score: 3 points. Right winner or draw: 1 point.',
     everyone: 'What everyone predicted',
     nobody: 'Nobody predicted this match.',
+    needsTeams: 'Predictions open once both teams are known.',
+    needsKickoff: 'Predictions reopen once there’s a new date.',
     hidden: 'Everyone’s predictions appear here after kickoff.',
   },
   batch: {
@@ -177,6 +179,7 @@ export const en = {
     showPredicted: 'Show predicted too',
     emptyTitle: 'You’re all caught up',
     emptyHint: 'New matches open once their teams are known.',
+    finalHint: 'There are no more matches to predict.',
   },
   challenge: {
     headline: 'Call the score.\nBeat your friends.',

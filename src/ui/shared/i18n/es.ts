@@ -170,6 +170,8 @@ export const es: Translation = {
     rules: 'Marcador exacto: 3 puntos. Ganador o empate: 1 punto.',
     everyone: 'Lo que pronosticaron todos',
     nobody: 'Nadie pronosticó este partido.',
+    needsTeams: 'Podrás pronosticar cuando se conozcan los dos equipos.',
+    needsKickoff: 'Podrás pronosticar de nuevo cuando haya otra fecha.',
     hidden: 'Los pronósticos de los demás aparecerán cuando empiece el partido.',
   },
   batch: {
@@ -178,6 +180,7 @@ export const es: Translation = {
     showPredicted: 'Ver ya pronosticados',
     emptyTitle: 'Estás al día',
     emptyHint: 'Los nuevos partidos se abren cuando se conocen sus equipos.',
+    finalHint: 'No quedan partidos por pronosticar.',
   },
   challenge: {
     headline: 'Clava el marcador.\nGana a tus amigos.',

@@ -172,6 +172,8 @@ export const nl: Translation = {
     rules: 'Exacte uitslag: 3 punten. Juiste winnaar of gelijkspel: 1 punt.',
     everyone: 'Wat iedereen voorspelde',
     nobody: 'Niemand heeft deze wedstrijd voorspeld.',
+    needsTeams: 'Voorspellen kan zodra beide teams bekend zijn.',
+    needsKickoff: 'Voorspellen kan weer zodra er een nieuwe datum is.',
     hidden: 'Na de aftrap zie je hier wat iedereen voorspelde.',
   },
   batch: {
@@ -180,6 +182,7 @@ export const nl: Translation = {
     showPredicted: 'Ook ingevulde tonen',
     emptyTitle: 'Je bent helemaal bij',
     emptyHint: 'Nieuwe wedstrijden gaan open zodra de teams bekend zijn.',
+    finalHint: 'Er zijn geen wedstrijden meer om te voorspellen.',
   },
   challenge: {
     headline: 'Voorspel de uitslag.\nVersla je vrienden.',

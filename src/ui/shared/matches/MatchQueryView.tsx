@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { Match } from '@data/api/generated/types.gen';
 import { QueryView } from '@ui/shared/components/QueryView';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
+import { ListSkeleton, MatchHeroSkeleton } from '@ui/shared/components/Skeleton';
 import { StateView } from '@ui/shared/components/StateView';
-
-import { ListSkeleton, MatchHeroSkeleton } from '../components/Skeleton';
-import { useCalendarAction } from '../hooks/useCalendarAction';
+import { useCalendarAction } from '@ui/shared/hooks/useCalendarAction';
 
 type MatchQueryViewProps = {
   query: UseQueryResult<Match | null>;

@@ -43,7 +43,7 @@ export const MatchRow = memo(function MatchRow({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatResult, formatTime } = useLocale();
-  const { isCompact } = useContentWidth();
+  const { isCompact, isVeryNarrow } = useContentWidth();
   const openPrediction = useOpenPrediction(match.id);
   const canPredict = useIsOpen(match);
   const statusBadge = useStatusBadge(match);
@@ -69,7 +69,7 @@ export const MatchRow = memo(function MatchRow({
       onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
       style={[styles.row, isCompact && styles.compactRow]}
     >
-      <Row gap={isCompact ? 'xs' : 'sm'}>
+      <Row gap={isCompact && !isVeryNarrow ? 'xs' : 'sm'}>
         <TeamName teamId={match.homeTeamId} variant="label" align="right" fill />
         <Flag teamId={match.homeTeamId} size="sm" />
         {/* The key keeps a recycled row from animating to another match's score. */}

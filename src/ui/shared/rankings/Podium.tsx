@@ -11,6 +11,7 @@ import { Icon } from '@ui/shared/components/Icon';
 import { Typography } from '@ui/shared/components/Typography';
 import { usePlayerName } from '@ui/shared/hooks/usePlayerName';
 import { SPACING } from '@ui/shared/theme/metrics';
+import { DENSE_TEXT_MAX_SCALE } from '@ui/shared/theme/typography';
 
 // Left to right: second, first, third.
 const PODIUM_ORDER = [1, 0, 2];
@@ -47,6 +48,7 @@ function PodiumColumn({ row }: { row: RankingRow }): ReactNode {
       <Typography
         variant="label"
         color="onHero"
+        maxScale={DENSE_TEXT_MAX_SCALE}
         numberOfLines={1}
       >{`${row.rank}. ${name}`}</Typography>
       <Row gap="xs" align="baseline">

@@ -1,8 +1,8 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { Card } from '../components/Card';
-import { Row, Column } from '../components/Flex';
-import { Placeholder, ListSkeleton } from '../components/Skeleton';
+import { Card } from '@ui/shared/components/Card';
+import { Row, Column } from '@ui/shared/components/Flex';
+import { Placeholder, ListSkeleton } from '@ui/shared/components/Skeleton';
 
 const AVATAR_DIAMETERS = [52, 68, 52];
 

@@ -74,7 +74,7 @@ export function RankingTableRow({
           {formatRank(row.rank)}
         </Typography>
         {!isNarrow && <Avatar userId={row.userId} name={row.displayName} />}
-        <Typography variant="strong" numberOfLines={1}>
+        <Typography variant={isNarrow ? 'label' : 'strong'} maxScale={1.5} numberOfLines={2}>
           {name}
         </Typography>
         {livePoints !== undefined && <Badge tone="live" label={livePoints} />}

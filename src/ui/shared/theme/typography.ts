@@ -22,6 +22,9 @@ function defineText(
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 const UPPERCASE: TextStyle = { letterSpacing: 0.7, textTransform: 'uppercase' };
 
+/** The limit on the system's text size inside tables, diagrams and other fixed columns. */
+export const DENSE_TEXT_MAX_SCALE = 1.2;
+
 /** Reading text follows the system's text size up to 200%. Large and tabular text grows less. */
 export const TEXT_VARIANTS = {
   giant: defineText('BarlowCondensed-Bold', 96, 104, 1, TABULAR),
@@ -38,11 +41,11 @@ export const TEXT_VARIANTS = {
   captionStrong: defineText('Inter-SemiBold', 13, 18, 2),
   overline: defineText('Inter-SemiBold', 12, 16, 2, UPPERCASE),
   badge: defineText('Inter-Bold', 12, 16, 1.5),
-  cell: defineText('Inter-Medium', 13, 18, 1.2, TABULAR),
-  cellStrong: defineText('Inter-SemiBold', 13, 18, 1.2),
+  cell: defineText('Inter-Medium', 13, 18, DENSE_TEXT_MAX_SCALE, TABULAR),
+  cellStrong: defineText('Inter-SemiBold', 13, 18, DENSE_TEXT_MAX_SCALE),
 };
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** Without a line height, which misplaces the text of a TextInput on iOS. */
-export const INPUT_TEXT_STYLE: TextStyle = { fontFamily: 'Inter-Medium', fontSize: 16 };
+export const INPUT_TEXT_STYLE = { fontFamily: 'Inter-Medium', fontSize: 16 };

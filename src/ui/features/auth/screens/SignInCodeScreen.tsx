@@ -8,6 +8,7 @@ import { CODE_RESEND_DELAY_SECONDS, SIGN_IN_CODE_LENGTH } from '@domain/textInpu
 import { SECOND_MS } from '@domain/time';
 import { Button } from '@ui/shared/components/Button';
 import { ErrorText } from '@ui/shared/components/ErrorText';
+import { FormIntro } from '@ui/shared/components/FormIntro';
 import { Screen } from '@ui/shared/components/Screen';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
 import { TextButton } from '@ui/shared/components/TextButton';
@@ -17,7 +18,6 @@ import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import type { ScreenProps } from '@ui/shared/routes';
 
 import { CodeInput } from '../components/CodeInput';
-import { FormIntro } from '../components/FormIntro';
 import { useFinishSignIn } from '../hooks/useFinishSignIn';
 
 export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'>): ReactNode {

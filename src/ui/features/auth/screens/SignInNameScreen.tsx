@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useChangeDisplayName } from '@data/queries/profile';
 import { DISPLAY_NAME_LENGTH } from '@domain/textInput';
+import { FormIntro } from '@ui/shared/components/FormIntro';
 import { NameForm } from '@ui/shared/components/NameForm';
 import { TextButton } from '@ui/shared/components/TextButton';
 import type { ScreenProps } from '@ui/shared/routes';
 
-import { FormIntro } from '../components/FormIntro';
 import { useFinishSignIn } from '../hooks/useFinishSignIn';
 
 export function SignInNameScreen({ route }: ScreenProps<'SignInName'>): ReactNode {

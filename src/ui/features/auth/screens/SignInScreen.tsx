@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { isCompleteAddress } from '@domain/textInput';
 import { Button } from '@ui/shared/components/Button';
+import { FormIntro } from '@ui/shared/components/FormIntro';
 import { Screen } from '@ui/shared/components/Screen';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
 import { TextButton } from '@ui/shared/components/TextButton';
 import type { ScreenProps } from '@ui/shared/routes';
 
 import { EmailField } from '../components/CredentialFields';
-import { FormIntro } from '../components/FormIntro';
 import { useCodeRequest } from '../hooks/useCodeRequest';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactNode {

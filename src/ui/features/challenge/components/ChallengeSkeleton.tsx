@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Card } from '@ui/shared/components/Card';
 import { Row } from '@ui/shared/components/Flex';

@@ -12,6 +12,7 @@ import { ListItem } from '@ui/shared/components/ListItem';
 import { Footnote, Section } from '@ui/shared/components/Section';
 import { StateView } from '@ui/shared/components/StateView';
 import { Typography } from '@ui/shared/components/Typography';
+import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
 import { formatRank, joinPhrases } from '@ui/shared/i18n/formatText';
 import { useAppNavigation } from '@ui/shared/routes';
 
@@ -61,6 +62,7 @@ export function PartyList({ challenge }: { challenge: Challenge }): ReactNode {
 function PartyRow({ party, ownPoints }: { party: ChallengeParty; ownPoints: number }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { isNarrow } = useContentWidth();
   const gap = formatGap(t, party, ownPoints);
   const rankPhrase =
     party.rank !== null && t('challenge.rankOf', { rank: party.rank, total: party.memberCount });
@@ -69,7 +71,7 @@ function PartyRow({ party, ownPoints }: { party: ChallengeParty; ownPoints: numb
       title={party.name}
       subtitle={gap}
       label={joinPhrases(party.name, rankPhrase, gap)}
-      leading={<PartyAvatar partyId={party.id} />}
+      leading={!isNarrow && <PartyAvatar partyId={party.id} />}
       trailing={
         <Row gap="xs" align="baseline">
           <Typography variant="title">{formatRank(party.rank)}</Typography>

@@ -132,7 +132,7 @@ function NextDeadline({ kickoffUtc }: { kickoffUtc: string }): ReactNode {
 
 const styles = StyleSheet.create({
   rank: { maxWidth: '55%', alignItems: 'flex-end' },
-  rankValue: { minHeight: TEXT_VARIANTS.display.style.lineHeight, marginRight: -SPACING.sm },
+  rankValue: { minHeight: TEXT_VARIANTS.display.lineHeight, marginRight: -SPACING.sm },
   openCount: {
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,

@@ -10,6 +10,7 @@ import { Column, Row } from '@ui/shared/components/Flex';
 import { Icon } from '@ui/shared/components/Icon';
 import { Section } from '@ui/shared/components/Section';
 import { Typography } from '@ui/shared/components/Typography';
+import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
 import { joinPhrases } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import { SPACING } from '@ui/shared/theme/metrics';
@@ -29,6 +30,7 @@ export function GoalTimeline({ match }: { match: Match }): ReactNode {
 
 function GoalRow({ goal, isHomeGoal }: { goal: GoalEvent; isHomeGoal: boolean }): ReactNode {
   const { formatScorer, getTeamName } = useLocale();
+  const { isNarrow } = useContentWidth();
   const minute = formatMinute(goal.minute, goal.stoppageMinute);
   const direction = isHomeGoal && styles.reversed;
   return (
@@ -43,8 +45,8 @@ function GoalRow({ goal, isHomeGoal }: { goal: GoalEvent; isHomeGoal: boolean })
         <Badge label={minute} />
       </Column>
       <Row fill style={direction}>
-        <Icon name="soccer" size="sm" />
-        <Typography variant="captionStrong" align={isHomeGoal ? 'right' : undefined}>
+        {!isNarrow && <Icon name="soccer" size="sm" />}
+        <Typography variant="captionStrong" maxScale={1.5} align={isHomeGoal ? 'right' : undefined}>
           {formatScorer(goal)}
         </Typography>
       </Row>

@@ -13,7 +13,7 @@ import { MatchSection } from './MatchSection';
 import { useStageCaptionFormatter } from '../hooks/useStageCaptionFormatter';
 
 const CARD_HEIGHT = 176;
-const ROW_HEIGHT = 80;
+const ROW_HEIGHT = 108;
 // The header, a banner, the section titles and one upcoming match.
 const RESERVED_HEIGHT = 310;
 

@@ -1,7 +1,7 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type Match } from '@data/api/generated/types.gen';
+import type { Match } from '@data/api/generated/types.gen';
 import { isLive, isFinished } from '@domain/match';
 import { Badge } from '@ui/shared/components/Badge';
 import { Column } from '@ui/shared/components/Flex';
@@ -17,7 +17,9 @@ import { SPACING } from '@ui/shared/theme/metrics';
 export function MatchHero({ match }: { match: Match }): ReactNode {
   const { formatDayAndTime, formatResult, formatShootoutResult } = useLocale();
   const statusBadge = useStatusBadge(match);
-  const fitsBetweenTeams = !useContentWidth().isCompact && isLive(match);
+  const { isCompact } = useContentWidth();
+  const fitsBetweenTeams =
+    !isCompact && (isLive(match) || (isFinished(match) && !match.hasExtraTime));
   const shootoutResult = isFinished(match) ? formatShootoutResult(match) : '';
   const details = joinDetails(formatDayAndTime(match.kickoffUtc), match.venue);
 

@@ -88,7 +88,7 @@ function MemberPredictionRow({ member }: { member: MemberPrediction }): ReactNod
       style={[LIST_ITEM_STYLE, isOwnRow && { backgroundColor: colors.primaryTint }]}
     >
       <Avatar userId={member.userId} name={member.displayName} />
-      <Typography variant="strong" numberOfLines={1} fill>
+      <Typography variant="strong" maxScale={1.5} numberOfLines={2} fill>
         {name}
       </Typography>
       {score ? (

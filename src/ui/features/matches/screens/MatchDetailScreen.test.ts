@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime, getButtonLabels, pressControl } from '@dev/testing/actions';
 import {
+  NOW,
   buildFinishedMatch,
   buildGoal,
   buildLiveMatch,
@@ -87,6 +88,15 @@ test('shows that a match is postponed', async () => {
   await renderMatch(buildMatch('JPN-ESP', { status: 'postponed' }));
 
   expect(screen.getByText('Postponed')).toBeOnTheScreen();
+});
+
+test.each([
+  [{ awayTeamId: null }, 'Predictions open once both teams are known.'],
+  [{ status: 'postponed', kickoffUtc: NOW }, 'Predictions reopen once there’s a new date.'],
+])('says why a match with %j cannot be predicted', async (overrides, expectedText) => {
+  await renderMatch(buildMatch('JPN-ESP', overrides));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test('does not request other predictions of a postponed match', async () => {

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { type Match } from '@data/api/generated/types.gen';
 import { usePredictionsQuery } from '@data/queries/predictions';
 import { useMatchQuery } from '@data/queries/tournament';
+import { useIsOpen } from '@data/stores/useServerTime';
 import { areTeamsKnown, hasStarted, SIDES } from '@domain/match';
 import { Screen } from '@ui/shared/components/Screen';
 import { Footnote } from '@ui/shared/components/Section';
@@ -35,11 +37,7 @@ export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>): ReactN
             </PredictionsLoaded>
             {match.goals.length > 0 && <GoalTimeline match={match} />}
             {areOwnPredictionsLoaded && hasStarted(match) && <RevealedPredictions match={match} />}
-            {match.status === 'scheduled' && (
-              <Footnote>
-                {t(areTeamsKnown(match) ? 'prediction.hidden' : 'batch.emptyHint')}
-              </Footnote>
-            )}
+            <PredictionNote match={match} />
             {!hasStarted(match) &&
               SIDES.map(side => <RecentResults key={side} teamId={match[`${side}TeamId`]} />)}
           </>
@@ -47,4 +45,18 @@ export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>): ReactN
       </MatchQueryView>
     </Screen>
   );
+}
+
+/** Says what has to happen before the match can be predicted, or its predictions be seen. */
+function PredictionNote({ match }: { match: Match }): ReactNode {
+  const { t } = useTranslation();
+  const canPredict = useIsOpen(match);
+  if (hasStarted(match) || match.status === 'cancelled') {
+    return null;
+  }
+  if (!areTeamsKnown(match)) {
+    return <Footnote>{t('prediction.needsTeams')}</Footnote>;
+  }
+  const needsKickoff = match.status === 'postponed' && !canPredict;
+  return <Footnote>{t(needsKickoff ? 'prediction.needsKickoff' : 'prediction.hidden')}</Footnote>;
 }

@@ -20,7 +20,11 @@ export function PendingInvitations({ partyId }: { partyId: string }): ReactNode 
   const { t } = useTranslation();
   const query = useInvitationsQuery(partyId);
   if (!query.data) {
-    return <QueryFallback query={query} skeleton={<ListSkeleton rowCount={1} />} />;
+    return (
+      <Section title={t('invite.pending')}>
+        <QueryFallback query={query} skeleton={<ListSkeleton rowCount={1} />} />
+      </Section>
+    );
   }
 
   const { invitations } = query.data;

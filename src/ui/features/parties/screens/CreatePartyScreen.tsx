@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useCreateParty } from '@data/queries/parties';
 import { PARTY_NAME_LENGTH } from '@domain/textInput';
+import { FormIntro } from '@ui/shared/components/FormIntro';
 import { NameForm } from '@ui/shared/components/NameForm';
-import { Typography } from '@ui/shared/components/Typography';
 import type { ScreenProps } from '@ui/shared/routes';
 
 export function CreatePartyScreen({ navigation }: ScreenProps<'CreateParty'>): ReactNode {
@@ -12,7 +12,6 @@ export function CreatePartyScreen({ navigation }: ScreenProps<'CreateParty'>): R
   const createMutation = useCreateParty();
   return (
     <NameForm
-      title={t('party.create')}
       fieldLabel={t('party.name')}
       placeholder={t('party.namePlaceholder')}
       submitLabel={t('common.save')}
@@ -24,7 +23,7 @@ export function CreatePartyScreen({ navigation }: ScreenProps<'CreateParty'>): R
         })
       }
     >
-      <Typography color="muted">{t('party.createHint')}</Typography>
+      <FormIntro icon="account-group" title={t('party.create')} message={t('party.createHint')} />
     </NameForm>
   );
 }

@@ -11,10 +11,15 @@ import { SPACING } from '@ui/shared/theme/metrics';
 
 import { BatchRow } from './BatchRow';
 
-type BatchListProps = { matches: Match[]; onShowPredicted?(showsPredicted: boolean): void };
+type BatchListProps = {
+  matches: Match[];
+  hasUndecidedMatches: boolean;
+  onShowPredicted?(showsPredicted: boolean): void;
+};
 
 export const BatchList = memo(function BatchList({
   matches,
+  hasUndecidedMatches,
   onShowPredicted,
 }: BatchListProps): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +44,7 @@ export const BatchList = memo(function BatchList({
         <StateView
           icon="check-all"
           title={t('batch.emptyTitle')}
-          message={t('batch.emptyHint')}
+          message={t(hasUndecidedMatches ? 'batch.emptyHint' : 'batch.finalHint')}
           action={action}
         />
       }

@@ -18,6 +18,7 @@ import { usePredictionStateBadge } from '@ui/shared/matches/badges';
 import { Flag } from '@ui/shared/matches/Flag';
 import { TeamName } from '@ui/shared/matches/TeamName';
 import { SPACING } from '@ui/shared/theme/metrics';
+import { TEXT_VARIANTS } from '@ui/shared/theme/typography';
 
 import { GoalStepper } from './ScoreEditor';
 
@@ -34,9 +35,16 @@ export const BatchRow = memo(function BatchRow({ match }: { match: Match }): Rea
 
   return (
     <Card gap="sm" style={styles.card}>
-      {/* One line, so that a badge that appears moves no stepper. */}
-      <Row style={styles.header}>
-        <Typography variant="cell" color="muted" numberOfLines={1} fill>
+      {/* One line of a badge's height, so that no stepper moves when a badge appears. */}
+      <Row>
+        <Typography
+          variant="caption"
+          color="muted"
+          maxScale={TEXT_VARIANTS.badge.maxScale}
+          numberOfLines={1}
+          fill
+          style={styles.caption}
+        >
           {joinDetails(formatStage(match), formatTime(match.kickoffUtc))}
         </Typography>
         {canPredict || prediction?.isQueued ? (
@@ -64,5 +72,5 @@ export const BatchRow = memo(function BatchRow({ match }: { match: Match }): Rea
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.sm, paddingBottom: SPACING.md, paddingRight: SPACING.md },
-  header: { minHeight: SPACING.xl },
+  caption: { paddingVertical: SPACING.xs },
 });

@@ -10,6 +10,7 @@ import { Column, Row } from '@ui/shared/components/Flex';
 import { Typography } from '@ui/shared/components/Typography';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import { CONTROL_HEIGHT, SPACING } from '@ui/shared/theme/metrics';
+import { DENSE_TEXT_MAX_SCALE } from '@ui/shared/theme/typography';
 
 import type { ScoreInputProps } from './ScoreEditor';
 
@@ -56,6 +57,7 @@ export function QuickScores({ match, score, onChange }: ScoreInputProps): ReactN
             variant="overline"
             color="muted"
             align="center"
+            maxScale={DENSE_TEXT_MAX_SCALE}
             numberOfLines={1}
             fill
           >

@@ -6,7 +6,7 @@ import type { Match } from '@data/api/generated/types.gen';
 import { useAppData } from '@data/appData';
 import { usePredictedMatchIdsQuery } from '@data/queries/predictions';
 import { useMatchesQuery } from '@data/queries/tournament';
-import { isOpen } from '@domain/match';
+import { areTeamsKnown, isOpen } from '@domain/match';
 import { Column, Row } from '@ui/shared/components/Flex';
 import { ProgressBar } from '@ui/shared/components/ProgressBar';
 import { QueryView } from '@ui/shared/components/QueryView';
@@ -14,6 +14,7 @@ import { Screen } from '@ui/shared/components/Screen';
 import { SwitchRow } from '@ui/shared/components/SwitchRow';
 import { Typography } from '@ui/shared/components/Typography';
 import { SPACING } from '@ui/shared/theme/metrics';
+import { DENSE_TEXT_MAX_SCALE } from '@ui/shared/theme/typography';
 
 import { BatchList } from '../components/BatchList';
 import { BatchSkeleton } from '../components/BatchSkeleton';
@@ -65,7 +66,7 @@ function BatchEditor({ matches, predictedIds }: BatchEditorProps): ReactNode {
       {listedMatches.length > 0 && (
         <Column gap="none" style={styles.toolbar}>
           <Row justify="space-between">
-            <Typography variant="strong">
+            <Typography variant="strong" maxScale={DENSE_TEXT_MAX_SCALE}>
               {t('batch.progress', { done: doneCount, total: listedMatches.length })}
             </Typography>
             <SwitchRow
@@ -84,6 +85,9 @@ function BatchEditor({ matches, predictedIds }: BatchEditorProps): ReactNode {
       )}
       <BatchList
         matches={listedMatches}
+        hasUndecidedMatches={
+          !matches.some(match => match.stage === 'final' && areTeamsKnown(match))
+        }
         onShowPredicted={hasOpenMatches ? setShowsPredicted : undefined}
       />
     </>

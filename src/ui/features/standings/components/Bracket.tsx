@@ -11,14 +11,16 @@ import { useAppSize } from '@ui/shared/components/AppSizeProvider';
 import { ListCard } from '@ui/shared/components/Card';
 import { Column, Row } from '@ui/shared/components/Flex';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
-import { Section, SectionHeader } from '@ui/shared/components/Section';
+import { Section } from '@ui/shared/components/Section';
+import { Typography } from '@ui/shared/components/Typography';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import { MatchRow } from '@ui/shared/matches/MatchRow';
 import { SPACING, TRANSITION_MS } from '@ui/shared/theme/metrics';
-import { useTheme } from '@ui/shared/theme/useTheme';
+import { DENSE_TEXT_MAX_SCALE } from '@ui/shared/theme/typography';
 
+import { BracketConnectorLine } from './BracketConnectorLine';
 import { BracketMatchCard } from './BracketMatchCard';
-import { BRACKET_COLUMN_GAP, type BracketConnector, computeBracketLayout } from '../bracketLayout';
+import { BRACKET_COLUMN_GAP, computeBracketLayout } from '../bracketLayout';
 
 const CARD_HEIGHT = 96;
 const MIN_CARD_WIDTH = 160;
@@ -56,9 +58,10 @@ export function Bracket({
 function RoundScroller({ rounds }: { rounds: BracketRound[] }): ReactNode {
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
+  const currentIndex = findCurrentRoundIndex(rounds);
   // Two rounds are visible, so the final is never the first of them.
-  const [firstVisibleIndex, setFirstVisibleIndex] = useState(() =>
-    Math.max(0, Math.min(findCurrentRoundIndex(rounds), rounds.length - 2)),
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(
+    Math.max(0, Math.min(currentIndex, rounds.length - 2)),
   );
   const visibleWidth = useAppSize().width - SPACING.lg - OVERFLOW_WIDTH;
   const cardWidth = Math.max(MIN_CARD_WIDTH, visibleWidth / 2 - BRACKET_COLUMN_GAP);
@@ -69,8 +72,8 @@ function RoundScroller({ rounds }: { rounds: BracketRound[] }): ReactNode {
     { cardWidth, cardHeight: CARD_HEIGHT },
   );
 
-  function scrollToFirstVisibleRound(): void {
-    scrollRef.current?.scrollTo({ x: firstVisibleIndex * columnWidth, animated: false });
+  function scrollToCurrentRound(): void {
+    scrollRef.current?.scrollTo({ x: currentIndex * columnWidth, animated: false });
   }
 
   return (
@@ -88,16 +91,23 @@ function RoundScroller({ rounds }: { rounds: BracketRound[] }): ReactNode {
     >
       <Column style={styles.content}>
         {/* Unlike the diagram, the titles are not laid out again while the user scrolls. */}
-        <Row style={styles.titles} onLayout={scrollToFirstVisibleRound}>
+        <Row style={styles.titles} onLayout={scrollToCurrentRound}>
           {rounds.map(({ stage }) => (
-            <View key={stage} style={{ width: cardWidth }}>
-              <SectionHeader title={t(`rounds.${stage}`)} />
-            </View>
+            <Typography
+              key={stage}
+              role="heading"
+              variant="overline"
+              color="muted"
+              maxScale={DENSE_TEXT_MAX_SCALE}
+              style={[styles.title, { width: cardWidth }]}
+            >
+              {t(`rounds.${stage}`)}
+            </Typography>
           ))}
         </Row>
         <View style={[styles.diagram, { width, height }]}>
           {connectors.map(connector => (
-            <Connector key={connector.matchId} {...connector} />
+            <BracketConnectorLine key={connector.matchId} {...connector} />
           ))}
           {cards.map(({ match, left, top }) => (
             <Animated.View
@@ -114,38 +124,11 @@ function RoundScroller({ rounds }: { rounds: BracketRound[] }): ReactNode {
   );
 }
 
-function Connector({ left, startY, endY }: BracketConnector): ReactNode {
-  const { connector: borderColor } = useTheme().colors;
-  const elbowPosition = { left, top: Math.min(startY, endY), height: Math.abs(endY - startY) };
-  return (
-    <>
-      <View
-        style={[
-          styles.line,
-          startY < endY ? styles.downElbow : styles.upElbow,
-          elbowPosition,
-          { borderColor },
-        ]}
-      />
-      <View
-        style={[
-          styles.line,
-          styles.straight,
-          { left: left + BRACKET_COLUMN_GAP / 2, top: endY, borderColor },
-        ]}
-      />
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -SPACING.lg },
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  title: { paddingHorizontal: SPACING.xs },
   titles: { gap: BRACKET_COLUMN_GAP },
-  line: { position: 'absolute', width: BRACKET_COLUMN_GAP / 2 },
-  straight: { borderTopWidth: 1 },
-  downElbow: { borderTopWidth: 1, borderRightWidth: 1, borderTopRightRadius: SPACING.sm },
-  upElbow: { borderBottomWidth: 1, borderRightWidth: 1, borderBottomRightRadius: SPACING.sm },
   diagram: { overflow: 'hidden' },
   card: { position: 'absolute', height: CARD_HEIGHT },
 });

@@ -11,8 +11,10 @@ import { joinPhrases } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import { useStatusBadge } from '@ui/shared/matches/badges';
 import { Flag } from '@ui/shared/matches/Flag';
+import { TeamName } from '@ui/shared/matches/TeamName';
 import { useAppNavigation } from '@ui/shared/routes';
 import { SPACING } from '@ui/shared/theme/metrics';
+import { DENSE_TEXT_MAX_SCALE } from '@ui/shared/theme/typography';
 
 export const BracketMatchCard = memo(function BracketMatchCard({
   match,
@@ -46,7 +48,6 @@ export const BracketMatchCard = memo(function BracketMatchCard({
 });
 
 function TeamLine({ match, side }: { match: Match; side: Side }): ReactNode {
-  const { getTeamName } = useLocale();
   const teamId = match[`${side}TeamId`];
   const shootoutScore = match[`${side}ShootoutScore`];
   const isEliminated = isFinished(match) && getWinningSide(match) !== side;
@@ -55,9 +56,14 @@ function TeamLine({ match, side }: { match: Match; side: Side }): ReactNode {
     <Row gap="xs">
       <Row fill>
         <Flag teamId={teamId} size="xs" />
-        <Typography variant="cellStrong" color={color} numberOfLines={1}>
-          {getTeamName(teamId)}
-        </Typography>
+        <TeamName
+          teamId={teamId}
+          maxWordLength={13}
+          variant="cellStrong"
+          color={color}
+          maxScale={DENSE_TEXT_MAX_SCALE}
+          numberOfLines={1}
+        />
       </Row>
       {hasStarted(match) && (
         <Typography variant="numberSmall" color={color}>

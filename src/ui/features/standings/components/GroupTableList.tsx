@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,18 +6,21 @@ import type { GroupStanding, Match } from '@data/api/generated/types.gen';
 import { usePreference } from '@data/queries/profile';
 import { groupBy } from '@domain/groupBy';
 import { isLive } from '@domain/match';
+import { useAppSize, useTextScale } from '@ui/shared/components/AppSizeProvider';
 import { Badge } from '@ui/shared/components/Badge';
 import { ListCard } from '@ui/shared/components/Card';
 import { Row } from '@ui/shared/components/Flex';
 import { Icon } from '@ui/shared/components/Icon';
 import { PulsingDot } from '@ui/shared/components/PulsingDot';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
+import type { TypographyProps } from '@ui/shared/components/Typography';
 import { Typography } from '@ui/shared/components/Typography';
 import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
 import { formatSigned, joinPhrases } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import { Flag } from '@ui/shared/matches/Flag';
 import { SPACING } from '@ui/shared/theme/metrics';
+import { DENSE_TEXT_MAX_SCALE } from '@ui/shared/theme/typography';
 import { useTheme } from '@ui/shared/theme/useTheme';
 
 const COLUMN_WIDTHS = {
@@ -29,6 +32,9 @@ const COLUMN_WIDTHS = {
   goalsAgainst: 25,
   goalDifference: 28,
 };
+const POINTS_WIDTH = 28;
+// The screen width at which a row with a team code exactly fits, at the default text size.
+const MIN_SCREEN_WIDTH = 320;
 const COLUMNS = Object.keys(COLUMN_WIDTHS) as (keyof typeof COLUMN_WIDTHS)[];
 
 type GroupTableListProps = { standings: GroupStanding[]; matches: Match[]; emptyState: ReactNode };
@@ -65,10 +71,11 @@ function HeaderRow({
 }): ReactNode {
   const { t } = useTranslation();
   const { isNarrow } = useContentWidth();
+  const scale = useTableScale();
   return (
     <Row gap="none" style={styles.row}>
       <Row fill>
-        <Typography role="heading" variant="numberSmall">
+        <Typography role="heading" variant="numberSmall" maxScale={scale}>
           {t('match.group', { code: groupCode })}
         </Typography>
         {hasLiveMatch &&
@@ -80,7 +87,7 @@ function HeaderRow({
             {t(`standings.${column}`)}
           </Cell>
         ))}
-        <Cell width={styles.points.width}>{t('standings.points')}</Cell>
+        <Cell width={POINTS_WIDTH}>{t('standings.points')}</Cell>
       </Row>
     </Row>
   );
@@ -90,6 +97,7 @@ function StandingRow({ row }: { row: GroupStanding }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { isCompact, isNarrow } = useContentWidth();
+  const scale = useTableScale();
   const team = useLocale().getTeamName(row.teamId);
   const isFavourite = row.teamId === usePreference('favouriteTeamId');
   const values = { ...row, goalDifference: formatSigned(row.goalsFor - row.goalsAgainst) };
@@ -111,37 +119,45 @@ function StandingRow({ row }: { row: GroupStanding }): ReactNode {
         <Cell width={10}>{row.position}</Cell>
         <Flag teamId={row.teamId} size="xs" />
         <Row fill gap="xs">
-          <Typography variant="cellStrong" numberOfLines={2}>
+          <Typography variant="cellStrong" maxScale={scale} numberOfLines={2}>
             {isCompact ? row.teamId : team}
           </Typography>
           {isFavourite && !isNarrow && <Icon name="star" size="sm" color="primary" />}
         </Row>
       </Row>
       {COLUMNS.map(column => (
-        <Cell key={column} width={COLUMN_WIDTHS[column]} isEmphasized={column === 'goalDifference'}>
+        <Cell
+          key={column}
+          width={COLUMN_WIDTHS[column]}
+          color={column === 'goalDifference' ? 'text' : 'muted'}
+        >
           {values[column]}
         </Cell>
       ))}
-      <Typography variant="numberSmall" align="center" style={styles.points}>
+      <Cell width={POINTS_WIDTH} variant="numberSmall" color="text">
         {row.points}
-      </Typography>
+      </Cell>
     </Row>
   );
 }
 
-type CellProps = PropsWithChildren<{ width: number; isEmphasized?: boolean }>;
-
-function Cell({ width, isEmphasized, children }: CellProps): ReactNode {
+function Cell({ width, ...props }: TypographyProps & { width: number }): ReactNode {
+  const scale = useTableScale();
   return (
     <Typography
       variant="cell"
-      color={isEmphasized ? 'text' : 'muted'}
+      color="muted"
       align="center"
-      style={{ width }}
-    >
-      {children}
-    </Typography>
+      maxScale={scale}
+      style={{ width: width * scale }}
+      {...props}
+    />
   );
+}
+
+/** A table follows the system's text size as far as its columns still fit the screen. */
+function useTableScale(): number {
+  return useTextScale(Math.min(DENSE_TEXT_MAX_SCALE, useAppSize().width / MIN_SCREEN_WIDTH));
 }
 
 function QualifiedMarker(): ReactNode {
@@ -163,7 +179,6 @@ function Legend(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { minHeight: 42, paddingLeft: SPACING.md, paddingRight: SPACING.sm },
-  points: { width: 28 },
   marker: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 3 },
   legend: { marginLeft: SPACING.xs, paddingLeft: SPACING.md },
 });

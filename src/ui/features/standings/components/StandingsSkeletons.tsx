@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { SIDES } from '@domain/match';
 import { Card } from '@ui/shared/components/Card';

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAppSize } from '@ui/shared/components/AppSizeProvider';
-import { Column } from '@ui/shared/components/Flex';
-import { Icon, type IconName } from '@ui/shared/components/Icon';
-import { Tile } from '@ui/shared/components/Tile';
-import { Typography } from '@ui/shared/components/Typography';
 import { SPACING } from '@ui/shared/theme/metrics';
+
+import { useAppSize } from './AppSizeProvider';
+import { Column } from './Flex';
+import { Icon, type IconName } from './Icon';
+import { Tile } from './Tile';
+import { Typography } from './Typography';
 
 const MIN_HEIGHT_WITH_ICON = 780;
 
