@@ -7,7 +7,7 @@ logger = logging.getLogger(__name__)
 
 
 class PeriodicJob:
-    """Calls `run_once` repeatedly. A failed run is logged and the next one is its retry."""
+    """Calls `run_once` once per interval. A failed run is logged and the next one is its retry."""
 
     def __init__(self, run_once: Callable[[], Awaitable[None]], interval_seconds: float) -> None:
         self._run_once = run_once
@@ -21,10 +21,11 @@ class PeriodicJob:
 
     async def run_forever(self) -> None:
         while True:
+            next_run_time = asyncio.get_running_loop().time() + self._interval_seconds
             self._run_requested.clear()
             await self._run_and_log()
             with contextlib.suppress(TimeoutError):
-                async with asyncio.timeout(self._interval_seconds):
+                async with asyncio.timeout_at(next_run_time):
                     await self._run_requested.wait()
 
     async def _run_and_log(self) -> None:

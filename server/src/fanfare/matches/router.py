@@ -1,6 +1,7 @@
 from fastapi import APIRouter, Request
 
-from fanfare.api.dependencies import ServicesDep, SessionDep
+from fanfare.api.dependencies import SessionDep
+from fanfare.core.services import ApiServices
 from fanfare.matches import service
 from fanfare.matches.cache import MatchCache
 from fanfare.matches.schemas import MatchList, TeamList
@@ -9,9 +10,9 @@ router = APIRouter(tags=["matches"])
 
 
 @router.get("/matches")
-async def list_matches(
-    request: Request, services: ServicesDep, since: str | None = None
-) -> MatchList:
+async def list_matches(request: Request, since: str | None = None) -> MatchList:
+    # Every phone polls this route, and resolving a dependency takes longer than the route itself.
+    services: ApiServices = request.app.state.services
     match_cache: MatchCache = request.app.state.match_cache
     snapshot = await match_cache.get_snapshot()
     return MatchList(

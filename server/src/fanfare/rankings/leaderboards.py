@@ -67,7 +67,13 @@ def build_party_query() -> Executable:
 
 def build_global_query() -> Executable:
     # The oldest accounts complete the list while fewer than 100 players have points.
-    oldest_users = select(User.id).order_by(User.created_at, User.id).limit(GLOBAL_LEADER_COUNT)
+    leader_count = select(func.count()).select_from(GlobalLeader).scalar_subquery()
+    oldest_users = (
+        select(User.id)
+        .where(leader_count < GLOBAL_LEADER_COUNT)
+        .order_by(User.created_at, User.id)
+        .limit(GLOBAL_LEADER_COUNT)
+    )
     candidates = union(select(GlobalLeader.user_id), oldest_users).subquery()
     return (
         SELECT_RANKED_PLAYERS.join(candidates, candidates.c.user_id == User.id)

@@ -1,7 +1,8 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, with_config
+from typing_extensions import TypedDict
 
 from fanfare.core.schemas import OutputSchema
 from fanfare.parties.invitations.schemas import ReceivedInvitation
@@ -60,7 +61,9 @@ class OutcomeCounts(OutputSchema):
     away: int
 
 
-class MemberPrediction(OutputSchema):
+# A response has up to 1,000 of these, and a dictionary validates faster than a model.
+@with_config(OutputSchema.model_config)
+class MemberPrediction(TypedDict):
     """The goals and points are null for a member without a prediction."""
 
     user_id: UUID

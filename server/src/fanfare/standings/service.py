@@ -1,4 +1,3 @@
-from dataclasses import asdict
 from itertools import groupby
 from operator import attrgetter
 
@@ -28,14 +27,23 @@ async def list_standings(session: AsyncSession) -> list[GroupStanding]:
     teams = await session.scalars(SELECT_GROUP_TEAMS)
     results = [MatchResult._make(row) for row in await session.execute(SELECT_GROUP_RESULTS)]
     qualified_team_ids = set(await session.scalars(SELECT_QUALIFIED_TEAM_IDS))
-    return [
-        GroupStanding(
-            group_code=group_code,
-            team_id=team.id,
-            position=position,
-            is_qualified=team.id in qualified_team_ids,
-            **asdict(compute_record(team, results)),
-        )
-        for group_code, group_teams in groupby(teams, attrgetter("group_code"))
-        for position, team in enumerate(order_teams(list(group_teams), results, tie_break), start=1)
-    ]
+    standings = []
+    for group_code, grouped_teams in groupby(teams, attrgetter("group_code")):
+        group_teams = list(grouped_teams)
+        group_results = select_results_of_teams(group_teams, results)
+        standings += [
+            GroupStanding(
+                group_code=group_code,
+                team_id=team.id,
+                position=position,
+                is_qualified=team.id in qualified_team_ids,
+                **vars(compute_record(team, group_results)),
+            )
+            for position, team in enumerate(order_teams(group_teams, group_results, tie_break), 1)
+        ]
+    return standings
+
+
+def select_results_of_teams(teams: list[Team], results: list[MatchResult]) -> list[MatchResult]:
+    team_ids = {team.id for team in teams}
+    return [result for result in results if team_ids & {result.home_team_id, result.away_team_id}]
