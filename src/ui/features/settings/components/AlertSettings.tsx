@@ -69,7 +69,7 @@ function AlertTypeRow({ alertType: { name, labelKey, icon } }: AlertTypeRowProps
   );
 }
 
-/** Names whatever keeps alerts from arriving although they are switched on. */
+/** Names the condition that keeps alerts from arriving although they are switched on. */
 function AlertWarningBanner(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
