@@ -90,12 +90,12 @@ def print_replay_feed(tournament_time: str) -> None:
 
 
 @commands.command("write-openapi")
-def write_openapi_file(output_path: Path = OPENAPI_PATH) -> None:
+def write_openapi_file() -> None:
     """Write the API's OpenAPI file."""
     app = create_app(
         SETTINGS, ApiServices(SystemClock(), FixedCodeGenerator(), InMemoryMailSender())
     )
-    output_path.write_text(json.dumps(app.openapi(), indent=2) + "\n")
+    OPENAPI_PATH.write_text(json.dumps(app.openapi(), indent=2) + "\n")
 
 
 @commands.command("check-migrations")

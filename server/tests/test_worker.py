@@ -51,7 +51,7 @@ async def test_announces_kickoff_while_feed_is_unchanged(worker, import_matches,
     await import_matches(build_scheduled_record(kickoffUtc="2022-12-01T13:00:00Z"))
     clock.advance_time(timedelta(minutes=45))
 
-    await worker.announce_kickoffs()
+    await worker.create_kickoff_alerts()
 
     assert list(await session.scalars(select(AlertEvent.type))) == ["kickoff"]
 

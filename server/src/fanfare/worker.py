@@ -40,7 +40,7 @@ class Worker:
         self.jobs = [
             PeriodicJob(self.poll_feed, POLL_INTERVAL_SECONDS),
             self._scoring_job,
-            PeriodicJob(self.announce_kickoffs, POLL_INTERVAL_SECONDS),
+            PeriodicJob(self.create_kickoff_alerts, POLL_INTERVAL_SECONDS),
             PeriodicJob(self.send_mail, POLL_INTERVAL_SECONDS),
             PeriodicJob(self.delete_expired_rows, CLEANUP_INTERVAL_SECONDS),
         ]
@@ -70,7 +70,7 @@ class Worker:
         async with self._session_factory.begin() as session:
             await score_pending_matches(session)
 
-    async def announce_kickoffs(self) -> None:
+    async def create_kickoff_alerts(self) -> None:
         async with self._session_factory.begin() as session:
             await create_kickoff_events(session, self._services.clock.now())
 

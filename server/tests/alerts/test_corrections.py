@@ -73,13 +73,29 @@ async def test_goal_score_excludes_withdrawn_earlier_goal(device, import_matches
     assert select_fields(await device.receive_alerts(), "homeScore", "awayScore") == [(1, 0)]
 
 
-async def test_renews_restored_goal(device, import_matches):
+@pytest.mark.parametrize(("age_minutes", "expected_types"), [(9, ["goal"]), (10, [])])
+async def test_restored_goal_keeps_original_expiry(
+    device, import_matches, clock, age_minutes, expected_types
+):
     await import_matches(GOAL_RECORD)
     await import_matches(build_live_record(0, 0))
+    clock.advance_time(timedelta(minutes=age_minutes))
 
     await import_matches(GOAL_RECORD)
 
-    assert await device.receive_types() == ["goal"]
+    assert await device.receive_types() == expected_types
+
+
+async def test_disallowed_alert_carries_corrected_score(device, import_matches):
+    await import_matches(GOAL_RECORD)
+    await device.receive_alerts()
+    await import_matches(build_live_record(1, 0))
+
+    await import_matches(build_live_record(0, 0))
+
+    assert select_fields(await device.receive_alerts(), "type", "homeScore") == [
+        ("goalDisallowed", 0)
+    ]
 
 
 async def test_withdraws_disallowed_alert_of_restored_goal(device, import_matches):

@@ -3,12 +3,12 @@
 import logging
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from fanfare.alerts import messages
-from fanfare.alerts.revisions import revise_current_events
+from fanfare.alerts.revisions import revise_events
 from fanfare.alerts.schemas import Alert
 from fanfare.core.locks import AdvisoryLock, acquire_shared_lock
 from fanfare.models.alert import AlertEvent, AlertType
@@ -33,7 +33,7 @@ async def create_kickoff_events(session: AsyncSession, now: datetime) -> None:
     # Keeps an import from moving a kickoff between the query and the insert.
     await acquire_shared_lock(session, AdvisoryLock.MATCHES)
     is_due = Match.kickoff_utc <= now + messages.KICKOFF_LEAD_TIME
-    # Two workers lock the events in the same order, so they cannot deadlock.
+    # Two workers insert the events in the same order, so they cannot deadlock.
     due_matches = select(Match).where(is_scheduled_after(now), is_due).order_by(Match.id)
     for match in await session.scalars(due_matches):
         await create_event(session, messages.build_kickoff_alert(match), now)
@@ -47,8 +47,6 @@ async def create_match_events(
     now: datetime,
 ) -> None:
     """Compare the updated `match` with its previous state. A new match has no `previous_status`."""
-    await revise_current_events(session, match, now)
-
     is_during_play = previous_status in LIVE_STATUSES or match.status in LIVE_STATUSES
     if is_during_play and match.status != MatchStatus.CANCELLED:
         for goal in previous_goals:
@@ -60,7 +58,14 @@ async def create_match_events(
 
     has_just_finished = match.status == MatchStatus.FINISHED and previous_status != match.status
     if has_just_finished and now <= match.kickoff_utc + FULL_TIME_WINDOW:
-        await create_event(session, messages.build_full_time_alert(match, now), now)
+        alert = messages.build_full_time_alert(match, now)
+        await create_event(session, alert, now)
+        # After a finish by mistake the event exists, and its lifetime starts again.
+        await session.execute(
+            update(AlertEvent).where(AlertEvent.key == alert.key).values(created_at=now)
+        )
+
+    await revise_events(session, match, now)
 
 
 async def create_disallowed_goal_event(
@@ -76,15 +81,7 @@ async def create_disallowed_goal_event(
 async def create_event(
     session: AsyncSession, alert: Alert, now: datetime, goal_event_id: int | None = None
 ) -> None:
-    """Keep a current event with the alert's key, and renew an expired one.
-
-    A renewed event reaches only the devices that were not sent it before.
-    """
-    content = {
-        "message": alert.model_dump_json(),
-        "created_at": now,
-        "expires_at": alert.expires_at,
-    }
+    """Do nothing when an event has the alert's key. API processes are notified on commit."""
     event_id = await session.scalar(
         insert(AlertEvent)
         .values(
@@ -92,11 +89,11 @@ async def create_event(
             type=alert.type,
             match_id=alert.match_id,
             goal_event_id=goal_event_id,
-            **content,
+            message=alert.model_dump_json(),
+            created_at=now,
+            expires_at=alert.expires_at,
         )
-        .on_conflict_do_update(
-            index_elements=[AlertEvent.key], set_=content, where=AlertEvent.expires_at <= now
-        )
+        .on_conflict_do_nothing()
         .returning(AlertEvent.id)
     )
     if event_id is not None:

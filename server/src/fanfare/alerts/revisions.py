@@ -8,36 +8,35 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from fanfare.alerts import messages
 from fanfare.alerts.schemas import Alert
 from fanfare.models.alert import AlertEvent, AlertType
-from fanfare.models.match import STARTED_STATUSES, Match, MatchStatus
+from fanfare.models.match import Match, MatchStatus
 
 
-async def revise_current_events(session: AsyncSession, match: Match, now: datetime) -> None:
-    """Rewrite each unexpired event from the updated `match`, or expire it if it no longer holds."""
-    events = await session.scalars(
-        select(AlertEvent).where(AlertEvent.match_id == match.id, AlertEvent.expires_at > now)
-    )
-    for event in events:
-        if event.type == AlertType.GOAL_DISALLOWED:
-            if is_goal_restored(match, event):
-                event.expires_at = now
-        elif alert := rebuild_alert(match, event):
+async def revise_events(session: AsyncSession, match: Match, now: datetime) -> None:
+    """Rewrite each event from the updated `match`, and expire it for as long as it is untrue."""
+    for event in await session.scalars(select(AlertEvent).where(AlertEvent.match_id == match.id)):
+        if alert := rebuild_alert(match, event):
             event.message = alert.model_dump_json()
+            event.expires_at = alert.expires_at
         else:
-            event.expires_at = now
-
-
-def is_goal_restored(match: Match, event: AlertEvent) -> bool:
-    return any(
-        event.key == messages.build_goal_key(event.type, match, goal) for goal in match.goals
-    )
+            event.expires_at = min(event.expires_at, now)
 
 
 def rebuild_alert(match: Match, event: AlertEvent) -> Alert | None:
-    alerts = []
-    if match.status == MatchStatus.SCHEDULED:
-        alerts.append(messages.build_kickoff_alert(match))
-    if match.status in STARTED_STATUSES:
-        alerts += [messages.build_goal_alert(match, goal, event.created_at) for goal in match.goals]
-    if match.status == MatchStatus.FINISHED:
-        alerts.append(messages.build_full_time_alert(match, event.created_at))
-    return next((alert for alert in alerts if alert.key == event.key), None)
+    """Return the event's alert with its original expiry, or None if `match` contradicts it."""
+    if event.type == AlertType.KICKOFF:
+        alert = messages.build_kickoff_alert(match)
+        return alert if match.status == MatchStatus.SCHEDULED and alert.key == event.key else None
+    if event.type == AlertType.FULL_TIME:
+        alert = messages.build_full_time_alert(match, event.created_at)
+        return alert if match.status == MatchStatus.FINISHED else None
+    if match.status == MatchStatus.CANCELLED:
+        return None
+
+    goals_by_key = {messages.build_goal_key(event.type, match, goal): goal for goal in match.goals}
+    goal = goals_by_key.get(event.key)
+    if event.type == AlertType.GOAL:
+        return messages.build_goal_alert(match, goal, event.created_at) if goal else None
+    # A disallowed goal's row is deleted, so only the stored message still describes it.
+    alert = Alert.model_validate_json(event.message, by_alias=True)
+    alert.home_score, alert.away_score = match.home_score, match.away_score
+    return None if goal else alert

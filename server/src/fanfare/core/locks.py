@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 
 class AdvisoryLock(IntEnum):
-    # Shared by prediction writes, exclusive for match writes.
+    # Exclusive for the feed import. Shared by prediction writes, kickoff events and scoring.
     MATCHES = 1
     # Exclusive for scoring and account deletion. Never requested while MATCHES is held.
     SCORING = 2

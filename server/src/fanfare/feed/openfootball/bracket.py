@@ -33,11 +33,11 @@ def link_bracket(matches: list[ConvertedMatch]) -> None:
 
 
 def get_winner_id(record: FeedMatch) -> str | None:
-    home_goals = (record.home_score or 0, record.home_shootout_score or 0)
-    away_goals = (record.away_score or 0, record.away_shootout_score or 0)
-    if home_goals == away_goals:
+    home_sort_key = (record.home_score or 0, record.home_shootout_score or 0)
+    away_sort_key = (record.away_score or 0, record.away_shootout_score or 0)
+    if home_sort_key == away_sort_key:
         return None
-    return record.home_team_id if home_goals > away_goals else record.away_team_id
+    return record.home_team_id if home_sort_key > away_sort_key else record.away_team_id
 
 
 def find_match_id(records: list[FeedMatch], stage: Stage, team_id: str) -> str | None:

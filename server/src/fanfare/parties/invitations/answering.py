@@ -53,41 +53,41 @@ async def list_received_invitations(
 async def accept_invitation(
     session: AsyncSession, invitation_id: UUID, user_id: UUID, now: datetime
 ) -> None:
-    is_invitation = (Invitation.id == invitation_id) & is_addressed_to(user_id)
-    party_id = await session.scalar(select(Invitation.party_id).where(IS_PENDING, is_invitation))
+    condition = (Invitation.id == invitation_id) & is_addressed_to(user_id)
+    party_id = await session.scalar(select(Invitation.party_id).where(IS_PENDING, condition))
     if party_id is None:
         raise InvitationNotFoundError(invitation_id)
     await add_member(session, party_id, user_id, now)
     # Fails, and so rolls the membership back, when the owner revoked it in the meantime.
-    if not await close_invitation(session, is_invitation, InvitationStatus.ACCEPTED):
+    if not await close_invitation(session, condition, InvitationStatus.ACCEPTED):
         raise InvitationNotFoundError(invitation_id)
 
 
 async def decline_invitation(session: AsyncSession, invitation_id: UUID, user_id: UUID) -> None:
-    is_invitation = (Invitation.id == invitation_id) & is_addressed_to(user_id)
-    if not await close_invitation(session, is_invitation, InvitationStatus.DECLINED):
+    condition = (Invitation.id == invitation_id) & is_addressed_to(user_id)
+    if not await close_invitation(session, condition, InvitationStatus.DECLINED):
         raise InvitationNotFoundError(invitation_id)
 
 
 async def revoke_invitation(session: AsyncSession, invitation_id: UUID, user_id: UUID) -> None:
-    is_invitation = (Invitation.id == invitation_id) & (Invitation.invited_by == user_id)
-    if not await close_invitation(session, is_invitation, InvitationStatus.REVOKED):
+    condition = (Invitation.id == invitation_id) & (Invitation.invited_by == user_id)
+    if not await close_invitation(session, condition, InvitationStatus.REVOKED):
         raise InvitationNotFoundError(invitation_id)
 
 
 async def close_member_invitation(session: AsyncSession, party_id: UUID, user_id: UUID) -> None:
     """Mark as accepted the pending invitation, if any, of a user who joined with the code."""
-    is_invitation = (Invitation.party_id == party_id) & is_addressed_to(user_id)
-    await close_invitation(session, is_invitation, InvitationStatus.ACCEPTED)
+    condition = (Invitation.party_id == party_id) & is_addressed_to(user_id)
+    await close_invitation(session, condition, InvitationStatus.ACCEPTED)
 
 
 async def close_invitation(
-    session: AsyncSession, is_invitation: ColumnElement[bool], status: InvitationStatus
+    session: AsyncSession, condition: ColumnElement[bool], status: InvitationStatus
 ) -> bool:
     """Set `status` and cancel the unsent e-mail. Return whether the invitation was pending."""
     invitation_id = await session.scalar(
         update(Invitation)
-        .where(IS_PENDING, is_invitation)
+        .where(IS_PENDING, condition)
         .values(status=status)
         .returning(Invitation.id)
     )

@@ -1,4 +1,4 @@
-"""The owner's side of invitations."""
+"""Creates invitations and lists a party's pending ones."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
