@@ -9,4 +9,5 @@ if (isBundling && !/^https:\/\/\w/.test(apiUrl)) {
   throw new Error(`A release build needs an https:// EXPO_PUBLIC_API_URL, but it is ${apiUrl}`);
 }
 
-module.exports = getDefaultConfig(__dirname);
+// The address is inlined into cached modules, and Expo does not reset that cache in CI.
+module.exports = { ...getDefaultConfig(__dirname), cacheVersion: String(apiUrl) };
