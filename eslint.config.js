@@ -43,6 +43,7 @@ module.exports = defineConfig([
     },
     rules: {
       curly: 'error',
+      'import/no-duplicates': ['error', { 'prefer-inline': true }],
       'import/order': [
         'error',
         {

@@ -90,7 +90,7 @@ test.describe('pager', () => {
     await expect(getSelectedTab(page)).toHaveText('Results');
   });
 
-  test('a dot leads back after a long drag', async () => {
+  test('pressing a tab changes the page after a long drag', async () => {
     await swipeHorizontally(page, -290, { frameCount: 30, restFrameCount: 30 });
     await expect(getButton(page, /^Spain 7–0/)).toBeInViewport(FULLY_VISIBLE);
 

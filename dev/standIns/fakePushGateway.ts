@@ -1,7 +1,7 @@
 import type { Alert } from '@data/api/generated/types.gen';
 import type { AlertHandler, PushGateway } from '@domain/services';
 
-export type FakePushGateway = PushGateway & {
+type FakePushGateway = PushGateway & {
   registrations: { token: string; installId: string }[];
   isRegistered: boolean;
   emitAlert(alert: Alert): Promise<void>;

@@ -1,4 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
 import { render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createStore } from 'zustand';
@@ -67,7 +66,6 @@ export async function renderApp({
 
   async function launchApp(initialLink = '') {
     Linking.getInitialURL.mockResolvedValue(`fanfare://${initialLink}`);
-    focusManager.setFocused(undefined);
     render(<App services={services} />, { wrapper });
     await advanceTime();
   }

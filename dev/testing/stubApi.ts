@@ -10,7 +10,7 @@ import {
 
 function buildDefaultResponses() {
   return {
-    'GET /matches': () => buildMatchList([buildMatch()]),
+    'GET /matches': respondWithMatches(buildMatch()),
     'GET /teams': { teams: ['CIV', 'ESP', 'JPN'].map(id => ({ id, name: id })) },
     'GET /standings': { standings: [] },
     'PUT /device': respondWithNoContent,

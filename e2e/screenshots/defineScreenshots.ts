@@ -14,7 +14,7 @@ const VARIANTS = {
   spanish: { ...SMALL_PHONE, text: es, locale: 'es-ES', colorScheme: 'dark' },
   'large-text': { ...LARGE_PHONE, text: nl, locale: 'nl-NL', colorScheme: 'light', fontScale: 2 },
 };
-const TRANSITION_MS = 700;
+const TRANSITION_MS = 500;
 
 /**
  * Defines one test per variant. `visitScreens` gets the variant's translations as `text`, and
@@ -36,6 +36,8 @@ export function defineScreenshots(title, visitScreens) {
 
       async function takeScreenshot(name, { isLoading = false } = {}) {
         await page.getByRole('button').first().waitFor();
+        // The pager hides a page from queries by role until it has stopped moving.
+        await page.waitForTimeout(TRANSITION_MS);
         await page
           .getByRole('progressbar')
           .first()

@@ -63,7 +63,7 @@ export async function swipeHorizontally(
   await dispatchTouch('touchStart', [{ x: startX, y: 400 }]);
   for (let frame = 1; frame <= frameCount + restFrameCount; frame += 1) {
     const x = startX + distance * Math.min(frame / frameCount, 1);
-    // Chromium drops a move to the same point, so a finger at rest trembles vertically.
+    // Chromium drops a touchMove to the same point, so y alternates by 1 px.
     await dispatchTouch('touchMove', [{ x, y: 400 + (frame % 2) }]);
   }
   await dispatchTouch('touchEnd', []);

@@ -55,6 +55,8 @@ export async function loadAppData(services: AppServices): Promise<AppData> {
 /** Connects `appData` to the network state, the app state and the device's storage. */
 export function startAppData(appData: AppData): Unsubscribe {
   const { services, session } = appData;
+  // Android can restart the app's views in a process whose focusManager last saw the background.
+  focusManager.setFocused(AppState.currentState !== 'background');
   const appStateSubscription = AppState.addEventListener('change', state =>
     focusManager.setFocused(state === 'active'),
   );

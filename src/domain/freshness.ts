@@ -21,7 +21,7 @@ export function getPollIntervalMs(
   return isPlayImminent ? FAST_POLL_INTERVAL_MS : SLOW_POLL_INTERVAL_MS;
 }
 
-/** Judged at the time of the response, so that an old cached response raises no false alarm. */
+/** Compares with `serverTime`, so that an old cached response does not count as a stale feed. */
 export function isFeedStale({ matches, feedUpdatedAt, serverTime }: MatchList): boolean {
   const nowMs = Date.parse(serverTime);
   const isOld = feedUpdatedAt !== null && nowMs - Date.parse(feedUpdatedAt) > MAX_FEED_AGE_MS;

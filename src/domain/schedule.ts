@@ -7,7 +7,7 @@ export const KNOCKOUT_STAGES: Stage[] = ['r32', 'r16', 'qf', 'sf', 'third', 'fin
 
 const MIN_UPCOMING_COUNT = 4;
 
-export type NowSelection = {
+type NowSelection = {
   inPlay: Match[];
   /** Set when no match is in play or due within 24 hours. */
   countdownMatch: Match | undefined;

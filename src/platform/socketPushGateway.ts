@@ -1,7 +1,8 @@
 import { AppState } from 'react-native';
 
+import { computeRetryDelayMs } from '@domain/backoff';
 import type { AlertHandler, PushGateway, Unsubscribe } from '@domain/services';
-import { computeRetryDelayMs, SECOND_MS } from '@domain/time';
+import { SECOND_MS } from '@domain/time';
 
 // A socket that the server accepts and then closes must not reset the backoff.
 const STABLE_CONNECTION_MS = 30 * SECOND_MS;

@@ -1,6 +1,6 @@
 import type { ErrorCode, ErrorResponse } from './generated/types.gen';
 
-/** The server answered with its error document. Any other error means that it was not reached. */
+/** The server answered with its error document. */
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly status: number;
@@ -14,8 +14,7 @@ export class ApiError extends Error {
   }
 }
 
-/** Whether the server refused the request, so that repeating it cannot succeed. */
-export function isRefusal(error: unknown): error is ApiError {
+export function isClientError(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status < 500;
 }
 

@@ -75,7 +75,7 @@ test('sends offline edits in the order they were made', async () => {
   ]);
 });
 
-test('dates an edit by the server’s clock, when it was made', async () => {
+test('sets editedAt to the server time of the edit', async () => {
   const matchList = buildMatchList([buildMatch()], { serverTime: '2022-12-01T15:00:00Z' });
   const phone = await makeEdit({ isOffline: true, responses: { 'GET /matches': matchList } });
   await advanceTime(60_000);

@@ -4,9 +4,9 @@ import { createStore, type StoreApi } from 'zustand';
 import { createTaskSequence } from '@data/createTaskSequence';
 import { loadPersistedStore, type PersistedStore } from '@data/stores/loadPersistedStore';
 import type { ServerClock } from '@data/stores/serverClock';
+import { computeRetryDelayMs } from '@domain/backoff';
 import type { PredictedScore } from '@domain/prediction';
 import type { KeyValueStorage, Unsubscribe } from '@domain/services';
-import { computeRetryDelayMs } from '@domain/time';
 
 import { type QueuedEdit, type SendDependencies, sendEdits } from './sendEdits';
 

@@ -3,12 +3,12 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
-import { isRefusal } from '@data/api/ApiError';
+import { isClientError } from '@data/api/ApiError';
 import * as api from '@data/api/generated/sdk.gen';
 import type { Alert } from '@data/api/generated/types.gen';
 import { useAppData } from '@data/appData';
+import { computeRetryDelayMs } from '@domain/backoff';
 import type { Preferences } from '@domain/preferences';
-import { computeRetryDelayMs } from '@domain/time';
 
 import { cacheKeys } from './cacheKeys';
 import { useProfileQuery } from './profile';
@@ -42,7 +42,7 @@ export function useDeviceRegistration(): Alert[] | undefined {
     // Registrations wait for a connection and run in order, so the last settings win.
     scope: { id: 'device' },
     networkMode: 'online',
-    retry: (_previousFailureCount, error) => !isRefusal(error),
+    retry: (_previousFailureCount, error) => !isClientError(error),
     retryDelay: computeRetryDelayMs,
   });
   // Another phone may have changed the account's settings, which this one must not overwrite.

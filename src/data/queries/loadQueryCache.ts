@@ -5,7 +5,7 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
-import { isRefusal } from '@data/api/ApiError';
+import { isClientError } from '@data/api/ApiError';
 import { FAST_POLL_INTERVAL_MS } from '@domain/freshness';
 import type { KeyValueStorage, Unsubscribe } from '@domain/services';
 
@@ -23,10 +23,10 @@ export async function loadQueryCache(storage: KeyValueStorage): Promise<QueryCac
       queries: {
         gcTime: Infinity,
         refetchInterval: ({ state }) =>
-          state.status === 'error' && !isRefusal(state.error) && FAST_POLL_INTERVAL_MS,
+          state.status === 'error' && !isClientError(state.error) && FAST_POLL_INTERVAL_MS,
         refetchOnReconnect: 'always',
         refetchOnWindowFocus: 'always',
-        retry: (previousFailureCount, error) => previousFailureCount < 1 && !isRefusal(error),
+        retry: (previousFailureCount, error) => previousFailureCount < 1 && !isClientError(error),
       },
       // An action fails at once when offline, instead of running at some later time.
       mutations: { networkMode: 'always' },

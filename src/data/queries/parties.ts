@@ -1,6 +1,6 @@
 import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 
-import { isRefusal } from '@data/api/ApiError';
+import { isClientError } from '@data/api/ApiError';
 import type { Client } from '@data/api/generated/client';
 import * as api from '@data/api/generated/sdk.gen';
 import type {
@@ -86,7 +86,7 @@ async function sendInvitations(
   try {
     return await api.sendInvitations({ client, path: { partyId }, body });
   } catch (error) {
-    if (!isRefusal(error) || !ADDRESS_ERROR_CODES.includes(error.code)) {
+    if (!isClientError(error) || !ADDRESS_ERROR_CODES.includes(error.code)) {
       throw error;
     }
     const otherResults = await sendInvitations(client, partyId, { ...body, emails: otherEmails });

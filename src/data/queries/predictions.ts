@@ -60,7 +60,7 @@ export function usePredictedMatchIdsQuery(): UseQueryResult<string[]> {
   ]);
 }
 
-/** Whether queued edits are waiting for a connection, as opposed to being on their way. */
+/** True while offline and after a failed send. */
 export function useIsQueueBlocked(): boolean {
   const hasFailed = useStore(
     useAppData().predictionQueue.failureStore,

@@ -61,6 +61,19 @@ test.each([
   expect(phone.api.getRequests('GET /matches')).toHaveLength(1);
 });
 
+test('polls after Android recreates a backgrounded activity', async () => {
+  const phone = await renderLiveMatch();
+  await phone.setAppState('background');
+  await restartApp(phone);
+  phone.api.responses['GET /matches'] = respondWithMatches(
+    buildLiveMatch('JPN-ESP', { homeScore: 3 }),
+  );
+
+  await advanceTime(10_000);
+
+  expect(screen.getByText('3 – 1')).toBeOnTheScreen();
+});
+
 test('refreshes at once on foreground', async () => {
   const phone = await renderLiveMatch();
 
@@ -99,7 +112,7 @@ test('an unreachable server is shown like offline', async () => {
   expect(screen.getByText('You’re offline. Last updated 13:00')).toBeOnTheScreen();
 });
 
-test('the cache outlasts failed polls and a month without a connection', async () => {
+test('the cache persists through failed polls and a month without a connection', async () => {
   const phone = await renderLiveMatch();
   phone.api.responses['GET /matches'] = failToConnect;
   await advanceTime(12_000);

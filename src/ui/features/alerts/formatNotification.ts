@@ -5,7 +5,7 @@ import { formatMinute, getWinningSide } from '@domain/match';
 import type { MatchNotification } from '@domain/services';
 import type { Locale } from '@ui/shared/i18n/LocaleProvider';
 
-type AlertContext = { t: TFunction; locale: Locale; lacksPrediction?: boolean };
+type AlertContext = { t: TFunction; locale: Locale; lacksPrediction: boolean };
 
 export function formatNotification(alert: Alert, context: AlertContext): MatchNotification {
   const channelId = alert.type === 'goalDisallowed' ? 'goal' : alert.type;

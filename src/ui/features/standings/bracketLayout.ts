@@ -4,11 +4,11 @@ import type { BracketRound } from '@domain/bracket';
 export const BRACKET_COLUMN_GAP = 20;
 const ROW_GAP = 12;
 
-export type BracketSize = { cardWidth: number; cardHeight: number };
+type BracketSize = { cardWidth: number; cardHeight: number };
 type BracketCard = { match: Match; left: number; top: number };
 /** Runs from the right edge of a match to the match in which its winner plays. */
 export type BracketConnector = { matchId: string; left: number; startY: number; endY: number };
-export type BracketLayout = {
+type BracketLayout = {
   cards: BracketCard[];
   connectors: BracketConnector[];
   width: number;

@@ -1,5 +1,12 @@
-import { useSyncExternalStore, useMemo } from 'react';
-import { createContext, type PropsWithChildren, type ReactNode, use, useState } from 'react';
+import {
+  useSyncExternalStore,
+  useMemo,
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  use,
+  useState,
+} from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Device } from '@domain/services';

@@ -1,6 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { type StyleProp, type ViewStyle } from 'react-native';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type StyleProp, type ViewStyle, ScrollView, StyleSheet } from 'react-native';
 
 import { RADII, SPACING } from '@ui/shared/theme/metrics';
 import type { TextVariant } from '@ui/shared/theme/typography';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { joinPhrases } from '@ui/shared/i18n/formatText';
 import { DISABLED_OPACITY, SPACING } from '@ui/shared/theme/metrics';
 import { useTheme } from '@ui/shared/theme/useTheme';
@@ -48,7 +48,7 @@ export function ListItem({
 }: ListItemProps): ReactNode {
   const { colors } = useTheme();
   // With large text, `trailing` moves below a title that needs the whole width.
-  const { isVeryNarrow } = useContentWidth();
+  const { isVeryNarrow } = useBreakpoints();
   const style = [
     LIST_ITEM_STYLE,
     isSelected && { backgroundColor: colors.primaryTint },

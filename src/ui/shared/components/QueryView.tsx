@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isRefusal } from '@data/api/ApiError';
+import { isClientError } from '@data/api/ApiError';
 import { formatError } from '@ui/shared/i18n/formatText';
 import { useAppNavigation } from '@ui/shared/routes';
 
@@ -20,7 +20,7 @@ type QueryViewProps<Data> = {
 
 /** Renders cached data for as long as the server has not refused the query. */
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
-  if (query.data !== undefined && !isRefusal(query.error)) {
+  if (query.data !== undefined && !isClientError(query.error)) {
     return children(query.data);
   }
   return (
@@ -46,7 +46,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
       />
     );
   }
-  if (isRefusal(query.error)) {
+  if (isClientError(query.error)) {
     return (
       <StateView
         icon="lock-outline"

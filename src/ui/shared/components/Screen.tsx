@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { useAppNavigation } from '@ui/shared/routes';
 import { HEADER_HEIGHT, SPACING } from '@ui/shared/theme/metrics';
 
@@ -32,7 +32,7 @@ export function Screen({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
-  const { isCompact } = useContentWidth();
+  const { isCompact } = useBreakpoints();
   const titleCapacity = (isCompact ? 18 : 24) - (headerAction ? 7 : 0);
   const isTitleLong = title !== undefined && title.length > titleCapacity;
 

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { useScrollProps } from '@ui/shared/hooks/useScrollProps';
 
 import { Column } from './Flex';
+import { KeyboardScrollView } from './KeyboardScrollView';
 
 type ScrollBodyProps = PropsWithChildren<{ isForm?: boolean }>;
 
@@ -11,8 +11,8 @@ type ScrollBodyProps = PropsWithChildren<{ isForm?: boolean }>;
 export function ScrollBody({ isForm, children }: ScrollBodyProps): ReactNode {
   const { refreshControl, ...scrollProps } = useScrollProps();
   return (
-    <ScrollView {...scrollProps} refreshControl={isForm ? undefined : refreshControl}>
+    <KeyboardScrollView {...scrollProps} refreshControl={isForm ? undefined : refreshControl}>
       <Column gap={isForm ? 'lg' : 'md'}>{children}</Column>
-    </ScrollView>
+    </KeyboardScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 
 import { Chip } from './Chip';
 import { Column, Row } from './Flex';
@@ -20,7 +20,7 @@ export function SegmentedControl<Option extends string>({
   formatLabel,
   onSelect,
 }: SegmentedControlProps<Option>): ReactNode {
-  const { isVeryNarrow } = useContentWidth();
+  const { isVeryNarrow } = useBreakpoints();
   const Container = isVeryNarrow ? Column : Row;
   return (
     <Container role="radiogroup">

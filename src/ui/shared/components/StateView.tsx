@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@ui/shared/theme/metrics';
 
-import type { ButtonProps } from './Button';
-import { Button } from './Button';
+import { type ButtonProps, Button } from './Button';
 import { Card } from './Card';
 import { Column } from './Flex';
 import { Icon, type IconName } from './Icon';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useAppData } from '@data/appData';
-import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { DISABLED_OPACITY } from '@ui/shared/theme/metrics';
 
 import { Column, Row } from './Flex';
@@ -30,7 +30,7 @@ export function Stepper({
 }: StepperProps): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useAppData().services;
-  const { isNarrow } = useContentWidth();
+  const { isNarrow } = useBreakpoints();
   const valueText = String(value ?? '–');
   const increaseLabel = t('common.increase', { name: label });
   const decreaseLabel = t('common.decrease', { name: label });

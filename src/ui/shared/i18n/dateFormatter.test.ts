@@ -34,7 +34,7 @@ test.each([
 test.each([
   ['es', 'Mañana · vie 2 dic'],
   ['nl', 'Morgen · vr 2 dec'],
-])('words the date in %s', (language, expected) => {
+])('formats the date in %s', (language, expected) => {
   expect(createFormatter({ language }).formatDayWithDate('2022-12-02T15:00Z')).toBe(expected);
 });
 

@@ -183,7 +183,7 @@ export const en = {
   },
   challenge: {
     headline: 'Call the score.\nBeat your friends.',
-    pitch: 'Predict every match and start a private party with friends, family or colleagues.',
+    signInHint: 'Predict every match and start a private party with friends, family or colleagues.',
     signIn: 'Sign in to play',
     rulesTitle: 'How points work',
     exactRule: 'Exact score',

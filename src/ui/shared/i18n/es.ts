@@ -184,7 +184,8 @@ export const es: Translation = {
   },
   challenge: {
     headline: 'Clava el marcador.\nGana a tus amigos.',
-    pitch: 'Pronostica cada partido y monta una porra privada con amigos, familia o compañeros.',
+    signInHint:
+      'Pronostica cada partido y monta una porra privada con amigos, familia o compañeros.',
     signIn: 'Inicia sesión para jugar',
     rulesTitle: 'Cómo se puntúa',
     exactRule: 'Marcador exacto',
@@ -208,7 +209,7 @@ export const es: Translation = {
     behind: 'A {{points}} de {{name}}',
     ahead: 'Lideras por {{points}}',
     level: 'Empate a puntos con {{name}}',
-    alone: 'De momento solo estás tú',
+    alone: 'Por ahora, solo tú',
     noResults: 'Aún no hay resultados',
     rankOf: 'Puesto {{rank}} de {{total}}',
     invitedBy: '{{name}} te ha invitado',
@@ -227,7 +228,7 @@ export const es: Translation = {
     rankAsItStands: 'Clasificación en directo',
     waitingTitle: 'Todo por decidir',
     waitingHint: 'La clasificación empieza con los primeros puntos.',
-    aloneTitle: 'De momento solo estás tú',
+    aloneTitle: 'Por ahora, solo tú',
     aloneHint: 'Invita a alguien a quien ganar.',
     memberEmptyHint: 'Los pronósticos aparecen aquí cuando acaba su partido.',
   },

@@ -186,7 +186,8 @@ export const nl: Translation = {
   },
   challenge: {
     headline: 'Voorspel de uitslag.\nVersla je vrienden.',
-    pitch: 'Voorspel elke wedstrijd en begin je eigen pool met vrienden, familie of collega’s.',
+    signInHint:
+      'Voorspel elke wedstrijd en begin je eigen pool met vrienden, familie of collega’s.',
     signIn: 'Log in om mee te doen',
     rulesTitle: 'Zo werken de punten',
     exactRule: 'Exacte uitslag',

@@ -11,7 +11,7 @@ import { TEAM_CATALOG } from './teamCatalog';
 
 type GlowCardProps = FlexProps & { teams: Pick<Match, 'homeTeamId' | 'awayTeamId'> };
 
-/** A card lit from each side in the colour of that side's team. */
+/** A card with a radial gradient on each side, in the colour of that side's team. */
 export function GlowCard({ teams, children, ...props }: GlowCardProps): ReactNode {
   return (
     <Card {...props}>

@@ -11,7 +11,7 @@ import { Row } from '@ui/shared/components/Flex';
 import { PopOnChange } from '@ui/shared/components/PopOnChange';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { Typography } from '@ui/shared/components/Typography';
-import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { useOpenPrediction } from '@ui/shared/hooks/useOpenPrediction';
 import { joinDetails, joinPhrases } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
@@ -43,7 +43,7 @@ export const MatchRow = memo(function MatchRow({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatResult, formatTime } = useLocale();
-  const { isCompact, isVeryNarrow } = useContentWidth();
+  const { isCompact, isVeryNarrow } = useBreakpoints();
   const openPrediction = useOpenPrediction(match.id);
   const canPredict = useIsOpen(match);
   const statusBadge = useStatusBadge(match);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Typography, type TypographyProps } from '@ui/shared/components/Typography';
-import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 
 // The longest word that fits beside a flag and a score on a narrow screen.
@@ -18,7 +18,7 @@ export function TeamName({
   ...props
 }: TeamNameProps): ReactNode {
   const { t } = useTranslation();
-  const { isCompact, isNarrow, isVeryNarrow } = useContentWidth();
+  const { isCompact, isNarrow, isVeryNarrow } = useBreakpoints();
   const name = useLocale().getTeamName(teamId);
   const hasLongWord = name.split(/[ -]/).some(word => word.length > maxWordLength);
   return (

@@ -10,7 +10,7 @@ import { Divider, ListCard } from '@ui/shared/components/Card';
 import { Row } from '@ui/shared/components/Flex';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { Typography } from '@ui/shared/components/Typography';
-import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { usePlayerName } from '@ui/shared/hooks/usePlayerName';
 import { formatRank, formatSigned, joinPhrases, formatHits } from '@ui/shared/i18n/formatText';
 import { SPACING, TRANSITION_MS } from '@ui/shared/theme/metrics';
@@ -57,7 +57,7 @@ export function RankingTableRow({
 }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isNarrow } = useContentWidth();
+  const { isNarrow } = useBreakpoints();
   const { name, isOwnRow } = usePlayerName(row);
   const livePoints = row.livePoints ? formatSigned(row.livePoints) : undefined;
   const label = joinPhrases(

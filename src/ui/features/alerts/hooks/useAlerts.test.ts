@@ -54,7 +54,7 @@ describe('an incoming alert', () => {
     ],
     ['kickoff', {}, 'kickoff', 'Japan – Spain', 'Kickoff at 20:00.'],
   ])(
-    'of type %s with %j is worded for its channel',
+    'of type %s with %j is formatted for its channel',
     async (type, overrides, channelId, title, body) => {
       const phone = await renderApp();
 
@@ -64,7 +64,7 @@ describe('an incoming alert', () => {
     },
   );
 
-  test('is worded in the app’s language', async () => {
+  test('is formatted in the app’s language', async () => {
     const phone = await renderApp({
       isSignedIn: true,
       responses: { 'GET /me': buildProfile({ language: 'es' }) },

@@ -18,6 +18,7 @@ export function useAlerts(): void {
   const { alertPresenter, queryClient, services } = useAppData();
   const kickoffAlerts = useDeviceRegistration();
   const { status: permissionStatus } = useNotificationPermission();
+  // A queued edit does not count, because the reminder is the last chance to get it sent.
   const { data: predictedIds } = usePredictionsQuery(predictions =>
     predictions.map(prediction => prediction.matchId),
   );

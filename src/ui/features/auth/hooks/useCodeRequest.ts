@@ -37,7 +37,7 @@ export function useCodeRequest(): CodeRequest {
   return { isPending: request.isPending, errorMessage, requestCode };
 }
 
-/** The code of a moment ago is still valid, so the user can go on and enter it. */
+/** A rate limit within CODE_RESEND_DELAY_SECONDS means that a valid code was just sent. */
 function wasCodeJustSent(error: Error | null): boolean {
   return (
     hasErrorCode(error, 'rate_limited') && error.retryAfterSeconds <= CODE_RESEND_DELAY_SECONDS

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePasswordSignIn } from '@data/queries/session';
-import { isCompleteAddress } from '@domain/textInput';
+import { isCompleteAddress } from '@domain/emailAddresses';
 import { Button } from '@ui/shared/components/Button';
 import { Screen } from '@ui/shared/components/Screen';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isCompleteAddress } from '@domain/textInput';
+import { isCompleteAddress } from '@domain/emailAddresses';
 import { Button } from '@ui/shared/components/Button';
 import { FormIntro } from '@ui/shared/components/FormIntro';
 import { Screen } from '@ui/shared/components/Screen';

@@ -12,7 +12,7 @@ import { ListItem } from '@ui/shared/components/ListItem';
 import { Footnote, Section } from '@ui/shared/components/Section';
 import { StateView } from '@ui/shared/components/StateView';
 import { Typography } from '@ui/shared/components/Typography';
-import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { formatRank, joinPhrases } from '@ui/shared/i18n/formatText';
 import { useAppNavigation } from '@ui/shared/routes';
 
@@ -62,7 +62,7 @@ export function PartyList({ challenge }: { challenge: Challenge }): ReactNode {
 function PartyRow({ party, ownPoints }: { party: ChallengeParty; ownPoints: number }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { isNarrow } = useContentWidth();
+  const { isNarrow } = useBreakpoints();
   const gap = formatGap(t, party, ownPoints);
   const rankPhrase =
     party.rank !== null && t('challenge.rankOf', { rank: party.rank, total: party.memberCount });

@@ -49,7 +49,7 @@ test.each([
   [{ bestOpponentPoints: 37 }, 'You lead by 1 point'],
   [{ bestOpponentPoints: 38 }, 'Level on points with Lucía'],
   [{ bestOpponentPoints: null, bestOpponentName: null }, 'Just you so far'],
-])('words the gap in a party with %j', async (overrides, expectedText) => {
+])('formats the gap in a party with %j', async (overrides, expectedText) => {
   await renderChallenge({ points: 38, parties: [buildChallengeParty(overrides)] });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();

@@ -9,10 +9,10 @@ import { ChallengeSkeleton } from '../components/ChallengeSkeleton';
 import { InvitationCard } from '../components/InvitationCard';
 import { PartyList } from '../components/PartyList';
 import { PointsCard } from '../components/PointsCard';
-import { SignInPitch } from '../components/SignInPitch';
+import { SignInPrompt } from '../components/SignInPrompt';
 
 export function ChallengePage({ isVisible }: { isVisible: boolean }): ReactNode {
-  return useUserId() === null ? <SignInPitch /> : <PlayerOverview isVisible={isVisible} />;
+  return useUserId() === null ? <SignInPrompt /> : <PlayerOverview isVisible={isVisible} />;
 }
 
 function PlayerOverview({ isVisible }: { isVisible: boolean }): ReactNode {

@@ -8,8 +8,8 @@ import { Row } from '@ui/shared/components/Flex';
 import { Icon } from '@ui/shared/components/Icon';
 import { Typography } from '@ui/shared/components/Typography';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
+import { MatchSection } from '@ui/shared/matches/MatchSection';
 
-import { MatchSection } from './MatchSection';
 import { TeamHero } from './TeamHero';
 
 export function ChampionCard({ final }: { final: Match }): ReactNode {

@@ -10,7 +10,7 @@ import { Column, Row } from '@ui/shared/components/Flex';
 import { Icon } from '@ui/shared/components/Icon';
 import { Section } from '@ui/shared/components/Section';
 import { Typography } from '@ui/shared/components/Typography';
-import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { joinPhrases } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import { SPACING } from '@ui/shared/theme/metrics';
@@ -30,7 +30,7 @@ export function GoalTimeline({ match }: { match: Match }): ReactNode {
 
 function GoalRow({ goal, isHomeGoal }: { goal: GoalEvent; isHomeGoal: boolean }): ReactNode {
   const { formatScorer, getTeamName } = useLocale();
-  const { isNarrow } = useContentWidth();
+  const { isNarrow } = useBreakpoints();
   const minute = formatMinute(goal.minute, goal.stoppageMinute);
   const direction = isHomeGoal && styles.reversed;
   return (

@@ -7,9 +7,9 @@ import { usePreference } from '@data/queries/profile';
 import { isLive } from '@domain/match';
 import { selectTeamMatches } from '@domain/schedule';
 import { useAppSize } from '@ui/shared/components/AppSizeProvider';
+import { MatchSection } from '@ui/shared/matches/MatchSection';
 
 import { LiveMatchCard } from './LiveMatchCard';
-import { MatchSection } from './MatchSection';
 import { useStageCaptionFormatter } from '../hooks/useStageCaptionFormatter';
 
 const CARD_HEIGHT = 176;

@@ -6,7 +6,7 @@ import { isLive, isFinished } from '@domain/match';
 import { Badge } from '@ui/shared/components/Badge';
 import { Column } from '@ui/shared/components/Flex';
 import { Typography } from '@ui/shared/components/Typography';
-import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { joinDetails, joinPhrases } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import { useStatusBadge } from '@ui/shared/matches/badges';
@@ -17,7 +17,7 @@ import { SPACING } from '@ui/shared/theme/metrics';
 export function MatchHero({ match }: { match: Match }): ReactNode {
   const { formatDayAndTime, formatResult, formatShootoutResult } = useLocale();
   const statusBadge = useStatusBadge(match);
-  const { isCompact } = useContentWidth();
+  const { isCompact } = useBreakpoints();
   const fitsBetweenTeams =
     !isCompact && (isLive(match) || (isFinished(match) && !match.hasExtraTime));
   const shootoutResult = isFinished(match) ? formatShootoutResult(match) : '';

@@ -5,8 +5,7 @@ import { useMatchesQuery } from '@data/queries/tournament';
 import { selectResults, selectTeamMatches } from '@domain/schedule';
 import { joinDetails } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
-
-import { MatchSection } from './MatchSection';
+import { MatchSection } from '@ui/shared/matches/MatchSection';
 
 const MAX_RESULT_COUNT = 3;
 

@@ -17,11 +17,11 @@ import { MatchListSkeleton, ProfileHeroSkeleton } from '@ui/shared/components/Sk
 import { Typography } from '@ui/shared/components/Typography';
 import { joinDetails, joinPhrases } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
+import { MatchSection } from '@ui/shared/matches/MatchSection';
 import type { ScreenProps } from '@ui/shared/routes';
 
 import { ChooseTeamPrompt } from '../components/ChooseTeamPrompt';
 import { HornScrollBody } from '../components/HornScrollBody';
-import { MatchSection } from '../components/MatchSection';
 import { TeamHero } from '../components/TeamHero';
 import { useStageCaptionFormatter } from '../hooks/useStageCaptionFormatter';
 

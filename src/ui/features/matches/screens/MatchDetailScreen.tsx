@@ -23,7 +23,7 @@ export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>): ReactN
   const { t } = useTranslation();
   const { formatStage } = useLocale();
   const matchQuery = useMatchQuery(route.params.matchId);
-  // Until then, PredictionsLoaded shows the screen's only skeleton or error.
+  // Until these load, PredictionsLoaded shows the screen's only skeleton or error.
   const { data: areOwnPredictionsLoaded } = usePredictionsQuery(() => true);
 
   return (

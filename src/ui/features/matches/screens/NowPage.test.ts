@@ -81,7 +81,7 @@ test('counts down when no match is due within 24 hours', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent('01day18hours44min');
 });
 
-test('heads the countdown "Next match"', async () => {
+test('the countdown has the heading "Next match"', async () => {
   await renderMatches(buildMatch('JPN-ESP', { kickoffUtc: buildTimestamp(2564) }));
 
   expect(screen.getByRole('heading', { name: 'Next match · Group E' })).toBeOnTheScreen();
@@ -96,7 +96,7 @@ test('counts down by the server’s clock', async () => {
   expect(screen.getByRole('timer')).toHaveTextContent('01day15hours44min');
 });
 
-test('shows no countdown for a match due in 24 hours', async () => {
+test('lists a match due in 24 hours under "Up next"', async () => {
   await renderMatches(buildMatch('JPN-ESP', { kickoffUtc: buildTimestamp(1440) }));
 
   expect(screen.getByRole('heading', { name: 'Up next · Tomorrow' })).toBeOnTheScreen();

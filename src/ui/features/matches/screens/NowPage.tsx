@@ -13,13 +13,13 @@ import { StateView } from '@ui/shared/components/StateView';
 import { useCalendarAction } from '@ui/shared/hooks/useCalendarAction';
 import { joinDetails } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
+import { MatchSection } from '@ui/shared/matches/MatchSection';
 
 import { ChampionCard } from '../components/ChampionCard';
 import { ChooseTeamPrompt } from '../components/ChooseTeamPrompt';
 import { CountdownCard } from '../components/CountdownCard';
 import { HornScrollBody } from '../components/HornScrollBody';
 import { InPlayMatches } from '../components/InPlayMatches';
-import { MatchSection } from '../components/MatchSection';
 
 export function NowPage(): ReactNode {
   const matchesQuery = useMatchesQuery();

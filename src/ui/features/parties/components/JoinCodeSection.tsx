@@ -6,7 +6,7 @@ import type { Party } from '@data/api/generated/types.gen';
 import { useAppData } from '@data/appData';
 import { useIsOffline } from '@data/queries/connection';
 import { useDisableJoinCode, useReplaceJoinCode } from '@data/queries/parties';
-import { buildJoinLink, formatJoinCode } from '@domain/textInput';
+import { buildJoinLink, formatJoinCode } from '@domain/joinCode';
 import { Button } from '@ui/shared/components/Button';
 import { Card } from '@ui/shared/components/Card';
 import { ConfirmedAction } from '@ui/shared/components/ConfirmedAction';

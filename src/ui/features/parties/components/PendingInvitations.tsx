@@ -12,7 +12,7 @@ import { QueryFallback } from '@ui/shared/components/QueryView';
 import { Section } from '@ui/shared/components/Section';
 import { ListSkeleton } from '@ui/shared/components/Skeleton';
 import { TextButton } from '@ui/shared/components/TextButton';
-import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { joinDetails } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 
@@ -43,7 +43,7 @@ export function PendingInvitations({ partyId }: { partyId: string }): ReactNode 
 
 function PendingInvitationRow({ invitation }: { invitation: Invitation }): ReactNode {
   const { t } = useTranslation();
-  const { isNarrow } = useContentWidth();
+  const { isNarrow } = useBreakpoints();
   const isOffline = useIsOffline();
   const revokeMutation = useRevokeInvitation(invitation.id);
   const ageDays = -useLocale().countDaysFromToday(invitation.createdAt);

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { InvitationList, RejectedInvitation } from '@data/api/generated/types.gen';
 import { useSendInvitations } from '@data/queries/parties';
 import {
-  isAddressListComplete,
+  parseAddressList,
   isCompleteAddress,
   MAX_INVITATIONS_PER_REQUEST,
-  parseAddressList,
-} from '@domain/textInput';
+  isAddressListComplete,
+} from '@domain/emailAddresses';
 import { useShowToast } from '@ui/shared/components/ToastProvider';
 import { formatError } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';

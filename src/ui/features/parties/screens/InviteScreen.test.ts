@@ -30,6 +30,15 @@ test('sends the valid addresses of a pasted list', async () => {
 });
 
 test('sends an address typed without a separator', async () => {
+  const phone = await renderInvite();
+  await enterText('E-mail addresses', 'eva@example.com');
+
+  await pressButtons('Send 1 invitation');
+
+  expect(phone.api.getBodies(SEND)).toMatchObject([{ emails: ['eva@example.com'] }]);
+});
+
+test('confirms a sent invitation', async () => {
   await renderInvite();
   await enterText('E-mail addresses', 'eva@example.com');
 

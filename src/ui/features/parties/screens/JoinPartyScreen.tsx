@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import type { PartyPreview } from '@data/api/generated/types.gen';
 import { useIsOffline } from '@data/queries/connection';
 import { useJoinParty, usePreviewParty } from '@data/queries/parties';
-import { formatJoinCode, JOIN_CODE_LENGTH, parseJoinCode } from '@domain/textInput';
+import { JOIN_CODE_LENGTH, formatJoinCode, parseJoinCode } from '@domain/joinCode';
 import { HeroMessage } from '@ui/shared/components/HeroMessage';
 import { OnlineButton } from '@ui/shared/components/OnlineButton';
 import { Screen } from '@ui/shared/components/Screen';

@@ -50,7 +50,7 @@ export function QuickScores({ match, score, onChange }: ScoreInputProps): ReactN
 
   return (
     <Column role="radiogroup">
-      <Row aria-hidden style={styles.titles}>
+      <Row aria-hidden align="flex-end" style={styles.titles}>
         {columnTitles.map((title, index) => (
           <Typography
             key={index}
@@ -58,7 +58,7 @@ export function QuickScores({ match, score, onChange }: ScoreInputProps): ReactN
             color="muted"
             align="center"
             maxScale={DENSE_TEXT_MAX_SCALE}
-            numberOfLines={1}
+            numberOfLines={2}
             fill
           >
             {title}

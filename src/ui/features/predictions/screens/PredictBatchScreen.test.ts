@@ -2,10 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime, getButtonLabels, pressButtons, pressControl } from '@dev/testing/actions';
 import { buildLiveMatch, buildMatch, buildPrediction } from '@dev/testing/builders';
+import { SAVE } from '@dev/testing/queuedEdit';
 import { renderApp } from '@dev/testing/renderApp';
 import { respondWithMatches } from '@dev/testing/stubApi';
-
-const SAVE = 'POST /predictions/batch';
 
 let phone;
 

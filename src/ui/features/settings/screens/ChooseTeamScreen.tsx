@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Team } from '@data/api/generated/types.gen';
 import { useChangePreferences, usePreference } from '@data/queries/profile';
 import { useTeamsQuery } from '@data/queries/tournament';
-import { containsSearchText } from '@domain/textInput';
+import { containsSearchText } from '@domain/search';
 import { ListCard } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
 import { ListItem } from '@ui/shared/components/ListItem';

@@ -138,6 +138,14 @@ describe('notification permission', () => {
     expect(phone.notifier.store.getState().requestCount).toBe(1);
   });
 
+  test('granting it removes the banner', async () => {
+    phone.notifier.store.setState({ grantsOnRequest: true });
+
+    await chooseJapan();
+
+    expect(getButtonLabels(/^(Allow|Open)$/)).toEqual([]);
+  });
+
   test('a refusal offers the system settings', async () => {
     await chooseJapan();
 

@@ -1,20 +1,16 @@
-import { useRef } from 'react';
-import { type ReactNode, useState } from 'react';
+import { useRef, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import type { Match } from '@data/api/generated/types.gen';
-import { findCurrentRoundIndex } from '@domain/bracket';
-import { type BracketRound, buildBracketRounds } from '@domain/bracket';
+import { findCurrentRoundIndex, type BracketRound, buildBracketRounds } from '@domain/bracket';
 import { useAppSize } from '@ui/shared/components/AppSizeProvider';
-import { ListCard } from '@ui/shared/components/Card';
 import { Column, Row } from '@ui/shared/components/Flex';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
-import { Section } from '@ui/shared/components/Section';
 import { Typography } from '@ui/shared/components/Typography';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
-import { MatchRow } from '@ui/shared/matches/MatchRow';
+import { MatchSection } from '@ui/shared/matches/MatchSection';
 import { SPACING, TRANSITION_MS } from '@ui/shared/theme/metrics';
 import { DENSE_TEXT_MAX_SCALE } from '@ui/shared/theme/typography';
 
@@ -38,19 +34,17 @@ export function Bracket({
   const { t } = useTranslation();
   const { formatDay } = useLocale();
   const rounds = buildBracketRounds(matches);
-  const thirdPlaceMatch = matches.find(
+  const thirdPlaceMatches = matches.filter(
     match => match.stage === 'third' && match.status !== 'cancelled',
   );
   return (
     <ScrollBody>
       {rounds.length > 0 ? <RoundScroller rounds={rounds} /> : emptyState}
-      {thirdPlaceMatch && (
-        <Section title={t('stages.third')}>
-          <ListCard>
-            <MatchRow match={thirdPlaceMatch} caption={formatDay(thirdPlaceMatch.kickoffUtc)} />
-          </ListCard>
-        </Section>
-      )}
+      <MatchSection
+        title={t('rounds.third')}
+        matches={thirdPlaceMatches}
+        formatCaption={match => formatDay(match.kickoffUtc)}
+      />
     </ScrollBody>
   );
 }

@@ -4,8 +4,7 @@ import { View, StyleSheet } from 'react-native';
 import { SPACING } from '@ui/shared/theme/metrics';
 import { useTheme } from '@ui/shared/theme/useTheme';
 
-import { BRACKET_COLUMN_GAP } from '../bracketLayout';
-import type { BracketConnector } from '../bracketLayout';
+import { BRACKET_COLUMN_GAP, type BracketConnector } from '../bracketLayout';
 
 export function BracketConnectorLine({ left, startY, endY }: BracketConnector): ReactNode {
   const { connector: borderColor } = useTheme().colors;

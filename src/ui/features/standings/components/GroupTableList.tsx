@@ -13,9 +13,8 @@ import { Row } from '@ui/shared/components/Flex';
 import { Icon } from '@ui/shared/components/Icon';
 import { PulsingDot } from '@ui/shared/components/PulsingDot';
 import { ScrollBody } from '@ui/shared/components/ScrollBody';
-import type { TypographyProps } from '@ui/shared/components/Typography';
-import { Typography } from '@ui/shared/components/Typography';
-import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { type TypographyProps, Typography } from '@ui/shared/components/Typography';
+import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { formatSigned, joinPhrases } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import { Flag } from '@ui/shared/matches/Flag';
@@ -70,7 +69,7 @@ function HeaderRow({
   hasLiveMatch: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const { isNarrow } = useContentWidth();
+  const { isNarrow } = useBreakpoints();
   const scale = useTableScale();
   return (
     <Row gap="none" style={styles.row}>
@@ -96,7 +95,7 @@ function HeaderRow({
 function StandingRow({ row }: { row: GroupStanding }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isCompact, isNarrow } = useContentWidth();
+  const { isCompact, isNarrow } = useBreakpoints();
   const scale = useTableScale();
   const team = useLocale().getTeamName(row.teamId);
   const isFavourite = row.teamId === usePreference('favouriteTeamId');

@@ -13,17 +13,17 @@ import { ScrollBody } from '@ui/shared/components/ScrollBody';
 import { Footnote, Section } from '@ui/shared/components/Section';
 import { Tile } from '@ui/shared/components/Tile';
 import { Typography } from '@ui/shared/components/Typography';
-import { useContentWidth } from '@ui/shared/hooks/useContentWidth';
+import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { formatSigned } from '@ui/shared/i18n/formatText';
 import { useAppNavigation } from '@ui/shared/routes';
 import { type Tone, TONES } from '@ui/shared/theme/colors';
 import { RADII, SPACING } from '@ui/shared/theme/metrics';
 import { useTheme } from '@ui/shared/theme/useTheme';
 
-export function SignInPitch(): ReactNode {
+export function SignInPrompt(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isNarrow } = useContentWidth();
+  const { isNarrow } = useBreakpoints();
   const navigation = useAppNavigation();
   const haloStyle = [styles.halo, { backgroundColor: colors.heroTint }];
 
@@ -45,7 +45,7 @@ export function SignInPitch(): ReactNode {
             {t('challenge.headline')}
           </Typography>
           <Typography color="onHeroMuted" align="center">
-            {t('challenge.pitch')}
+            {t('challenge.signInHint')}
           </Typography>
         </Column>
         <Button

@@ -7,7 +7,7 @@ const VERY_NARROW_WIDTH = 290;
 type Breakpoints = { isCompact: boolean; isNarrow: boolean; isVeryNarrow: boolean };
 
 /** Compares the screen's width, divided by the system's text scale, with the breakpoints. */
-export function useContentWidth(): Breakpoints {
+export function useBreakpoints(): Breakpoints {
   const { width, fontScale } = useAppSize();
   const scaledWidth = width / fontScale;
   return {

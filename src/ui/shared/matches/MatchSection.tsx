@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import type { Match } from '@data/api/generated/types.gen';
 import { ListCard } from '@ui/shared/components/Card';
 import { Section } from '@ui/shared/components/Section';
-import { MatchRow } from '@ui/shared/matches/MatchRow';
+
+import { MatchRow } from './MatchRow';
 
 type MatchSectionProps = {
   title: string;
