@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@ui/shared/hooks/useAnnouncement';
 import { RADII, SPACING } from '@ui/shared/theme/metrics';
+import { ROW_TEXT_MAX_SCALE } from '@ui/shared/theme/typography';
 import { useTheme } from '@ui/shared/theme/useTheme';
 
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
-
-// A banner does not scroll, so it must leave room for the content.
-const MAX_TEXT_SCALE = 1.5;
 
 type BannerProps = { icon: IconName; text: string; action?: { label: string; onPress(): void } };
 
@@ -25,7 +23,7 @@ export function Banner({ icon, text, action }: BannerProps): ReactNode {
       <Typography
         variant="captionStrong"
         color="accent"
-        maxScale={MAX_TEXT_SCALE}
+        maxScale={ROW_TEXT_MAX_SCALE}
         fill
         style={styles.text}
       >
@@ -36,7 +34,7 @@ export function Banner({ icon, text, action }: BannerProps): ReactNode {
           <Typography
             variant="captionStrong"
             color="accent"
-            maxScale={MAX_TEXT_SCALE}
+            maxScale={ROW_TEXT_MAX_SCALE}
             align="right"
             style={styles.action}
           >

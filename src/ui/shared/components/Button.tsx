@@ -31,6 +31,7 @@ export type ButtonProps = PropsWithChildren<{
   isDisabled?: boolean;
   isBusy?: boolean;
   fill?: boolean;
+  maxTextScale?: number;
 }>;
 
 export function Button({
@@ -42,6 +43,7 @@ export function Button({
   isDisabled,
   isBusy,
   fill,
+  maxTextScale,
   children,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
@@ -66,7 +68,12 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={foreground} />
       )}
-      <Typography variant={isSmall ? 'label' : 'button'} color={foreground} align="center">
+      <Typography
+        variant={isSmall ? 'label' : 'button'}
+        color={foreground}
+        maxScale={maxTextScale}
+        align="center"
+      >
         {label}
       </Typography>
       {children}

@@ -7,13 +7,13 @@ import { hasValidLength, type LengthRange, normalizeName } from '@domain/textInp
 import { formatError } from '@ui/shared/i18n/formatText';
 
 import { OnlineButton } from './OnlineButton';
-import { Screen } from './Screen';
+import { type ScreenLayoutProps, Screen } from './Screen';
 import { ScrollBody } from './ScrollBody';
 import { TextField } from './TextField';
 
 type NameFormProps = PropsWithChildren<{
   title?: string;
-  headerAction?: ReactNode;
+  headerAction?: ScreenLayoutProps['headerAction'];
   fieldLabel: string;
   placeholder?: string;
   submitLabel: string;

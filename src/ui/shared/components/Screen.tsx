@@ -6,16 +6,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { useAppNavigation } from '@ui/shared/routes';
 import { HEADER_HEIGHT, SPACING } from '@ui/shared/theme/metrics';
+import { DENSE_TEXT_MAX_SCALE, TEXT_VARIANTS } from '@ui/shared/theme/typography';
 
+import { useTextScale } from './AppSizeProvider';
+import { Button, type ButtonProps } from './Button';
 import { ConnectionBanner } from './ConnectionBanner';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { KeyboardArea } from './KeyboardArea';
 import { Typography } from './Typography';
 
-type ScreenLayoutProps = PropsWithChildren<{
+export type ScreenLayoutProps = PropsWithChildren<{
   title?: string;
-  headerAction?: ReactNode;
+  headerAction?: Pick<ButtonProps, 'label' | 'onPress'> | false;
   /** Stays in place above the scrolling content. */
   toolbar?: ReactNode;
   /** Stays in place above the keyboard and the home indicator. */
@@ -33,7 +36,9 @@ export function Screen({
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const { isCompact } = useBreakpoints();
-  const titleCapacity = (isCompact ? 18 : 24) - (headerAction ? 7 : 0);
+  const titleScale = useTextScale(TEXT_VARIANTS.title.maxScale);
+  // The number of characters that fit on one line at the title's full size.
+  const titleCapacity = (isCompact ? 18 : 24) / titleScale - (headerAction ? 7 : 0);
   const isTitleLong = title !== undefined && title.length > titleCapacity;
 
   return (
@@ -54,7 +59,14 @@ export function Screen({
             {title}
           </Typography>
         )}
-        {headerAction}
+        {headerAction && (
+          <Button
+            isSmall
+            variant="secondary"
+            maxTextScale={DENSE_TEXT_MAX_SCALE}
+            {...headerAction}
+          />
+        )}
       </Row>
       <ConnectionBanner />
       {toolbar && <View style={styles.toolbar}>{toolbar}</View>}

@@ -14,6 +14,7 @@ import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { usePlayerName } from '@ui/shared/hooks/usePlayerName';
 import { formatRank, formatSigned, joinPhrases, formatHits } from '@ui/shared/i18n/formatText';
 import { SPACING, TRANSITION_MS } from '@ui/shared/theme/metrics';
+import { ROW_TEXT_MAX_SCALE } from '@ui/shared/theme/typography';
 import { useTheme } from '@ui/shared/theme/useTheme';
 
 const ROW_TRANSITION = LinearTransition.duration(2 * TRANSITION_MS);
@@ -74,10 +75,16 @@ export function RankingTableRow({
           {formatRank(row.rank)}
         </Typography>
         {!isNarrow && <Avatar userId={row.userId} name={row.displayName} />}
-        <Typography variant={isNarrow ? 'label' : 'strong'} maxScale={1.5} numberOfLines={2}>
-          {name}
-        </Typography>
-        {livePoints !== undefined && <Badge tone="live" label={livePoints} />}
+        <Row fill wrap style={styles.name}>
+          <Typography
+            variant={isNarrow ? 'label' : 'strong'}
+            maxScale={ROW_TEXT_MAX_SCALE}
+            numberOfLines={2}
+          >
+            {name}
+          </Typography>
+          {livePoints !== undefined && <Badge tone="live" label={livePoints} />}
+        </Row>
       </Row>
       <HitCell>{row.exactHits}</HitCell>
       <HitCell>{row.resultHits}</HitCell>
@@ -109,6 +116,7 @@ const styles = StyleSheet.create({
   row: { minHeight: 56, paddingHorizontal: SPACING.lg },
   header: { minHeight: 36 },
   rank: { minWidth: 20, flexShrink: 0 },
+  name: { paddingVertical: SPACING.xs },
   hits: { minWidth: 48, paddingHorizontal: 2 },
   points: { minWidth: 34 },
 });

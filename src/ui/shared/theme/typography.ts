@@ -25,6 +25,9 @@ const UPPERCASE: TextStyle = { letterSpacing: 0.7, textTransform: 'uppercase' };
 /** The limit on the system's text size inside tables, diagrams and other fixed columns. */
 export const DENSE_TEXT_MAX_SCALE = 1.2;
 
+/** The limit for text that shares a narrow row: banners, badges and names beside figures. */
+export const ROW_TEXT_MAX_SCALE = 1.5;
+
 /** Reading text follows the system's text size up to 200%. Large and tabular text grows less. */
 export const TEXT_VARIANTS = {
   giant: defineText('BarlowCondensed-Bold', 96, 104, 1, TABULAR),
@@ -40,7 +43,7 @@ export const TEXT_VARIANTS = {
   caption: defineText('Inter-Medium', 13, 18, 2),
   captionStrong: defineText('Inter-SemiBold', 13, 18, 2),
   overline: defineText('Inter-SemiBold', 12, 16, 2, UPPERCASE),
-  badge: defineText('Inter-Bold', 12, 16, 1.5),
+  badge: defineText('Inter-Bold', 12, 16, ROW_TEXT_MAX_SCALE),
   cell: defineText('Inter-Medium', 13, 18, DENSE_TEXT_MAX_SCALE, TABULAR),
   cellStrong: defineText('Inter-SemiBold', 13, 18, DENSE_TEXT_MAX_SCALE),
 };

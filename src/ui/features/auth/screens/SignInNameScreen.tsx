@@ -5,7 +5,6 @@ import { useChangeDisplayName } from '@data/queries/profile';
 import { DISPLAY_NAME_LENGTH } from '@domain/textInput';
 import { FormIntro } from '@ui/shared/components/FormIntro';
 import { NameForm } from '@ui/shared/components/NameForm';
-import { TextButton } from '@ui/shared/components/TextButton';
 import type { ScreenProps } from '@ui/shared/routes';
 
 import { useFinishSignIn } from '../hooks/useFinishSignIn';
@@ -18,7 +17,7 @@ export function SignInNameScreen({ route }: ScreenProps<'SignInName'>): ReactNod
 
   return (
     <NameForm
-      headerAction={<TextButton label={t('signIn.skip')} onPress={openNextScreen} />}
+      headerAction={{ label: t('signIn.skip'), onPress: openNextScreen }}
       fieldLabel={t('account.displayName')}
       submitLabel={t('signIn.continue')}
       length={DISPLAY_NAME_LENGTH}

@@ -14,6 +14,7 @@ import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { joinPhrases } from '@ui/shared/i18n/formatText';
 import { useLocale } from '@ui/shared/i18n/LocaleProvider';
 import { SPACING } from '@ui/shared/theme/metrics';
+import { ROW_TEXT_MAX_SCALE } from '@ui/shared/theme/typography';
 
 export function GoalTimeline({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +47,11 @@ function GoalRow({ goal, isHomeGoal }: { goal: GoalEvent; isHomeGoal: boolean })
       </Column>
       <Row fill style={direction}>
         {!isNarrow && <Icon name="soccer" size="sm" />}
-        <Typography variant="captionStrong" maxScale={1.5} align={isHomeGoal ? 'right' : undefined}>
+        <Typography
+          variant="captionStrong"
+          maxScale={ROW_TEXT_MAX_SCALE}
+          align={isHomeGoal ? 'right' : undefined}
+        >
           {formatScorer(goal)}
         </Typography>
       </Row>

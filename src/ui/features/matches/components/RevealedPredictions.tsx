@@ -18,6 +18,7 @@ import { Typography } from '@ui/shared/components/Typography';
 import { usePlayerName } from '@ui/shared/hooks/usePlayerName';
 import { formatEarnedPoints, joinPhrases } from '@ui/shared/i18n/formatText';
 import { buildPointsBadge } from '@ui/shared/matches/badges';
+import { ROW_TEXT_MAX_SCALE } from '@ui/shared/theme/typography';
 import { useTheme } from '@ui/shared/theme/useTheme';
 
 import { OutcomeSplit } from './OutcomeSplit';
@@ -88,7 +89,7 @@ function MemberPredictionRow({ member }: { member: MemberPrediction }): ReactNod
       style={[LIST_ITEM_STYLE, isOwnRow && { backgroundColor: colors.primaryTint }]}
     >
       <Avatar userId={member.userId} name={member.displayName} />
-      <Typography variant="strong" maxScale={1.5} numberOfLines={2} fill>
+      <Typography variant="strong" maxScale={ROW_TEXT_MAX_SCALE} numberOfLines={2} fill>
         {name}
       </Typography>
       {score ? (

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useMatchesQuery } from '@data/queries/tournament';
 import { getStageKey, listStageFilters } from '@domain/schedule';
-import { Button } from '@ui/shared/components/Button';
 import { ListCardSegment } from '@ui/shared/components/Card';
 import { Chip, ChipScroller } from '@ui/shared/components/Chip';
 import { QueryView } from '@ui/shared/components/QueryView';
@@ -58,14 +57,10 @@ export function CalendarScreen(): ReactNode {
     <Screen
       title={t('calendar.title')}
       headerAction={
-        filters.length > 0 && (
-          <Button
-            isSmall
-            variant="secondary"
-            label={t('time.today')}
-            onPress={() => listRef.current?.scrollToToday()}
-          />
-        )
+        filters.length > 0 && {
+          label: t('time.today'),
+          onPress: () => listRef.current?.scrollToToday(),
+        }
       }
       toolbar={filters.length > 1 && filterChips}
     >

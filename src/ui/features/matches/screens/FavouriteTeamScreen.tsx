@@ -8,7 +8,6 @@ import { useMatchesQuery, useStandingsQuery } from '@data/queries/tournament';
 import { useScheduleTime } from '@data/stores/useServerTime';
 import { formatScore, isInPlay, isUpcoming } from '@domain/match';
 import { countTeamGoals, selectResults, selectTeamMatches } from '@domain/schedule';
-import { Button } from '@ui/shared/components/Button';
 import { Column, Row } from '@ui/shared/components/Flex';
 import { QueryView } from '@ui/shared/components/QueryView';
 import { Screen } from '@ui/shared/components/Screen';
@@ -48,14 +47,7 @@ export function FavouriteTeamScreen({ navigation }: ScreenProps<'FavouriteTeam'>
   return (
     <Screen
       title={t('team.title')}
-      headerAction={
-        <Button
-          isSmall
-          variant="secondary"
-          label={t('team.change')}
-          onPress={() => navigation.navigate('ChooseTeam')}
-        />
-      }
+      headerAction={{ label: t('team.change'), onPress: () => navigation.navigate('ChooseTeam') }}
     >
       <QueryView query={matchesQuery} skeleton={skeleton}>
         {matches => <TeamOverview teamId={teamId} matches={selectTeamMatches(matches, teamId)} />}

@@ -40,14 +40,10 @@ export function LeaderboardScreen({ navigation, route }: ScreenProps<'Leaderboar
     <Screen
       title={party?.name ?? t('leaderboard.title')}
       headerAction={
-        isOwner && (
-          <Button
-            isSmall
-            variant="secondary"
-            label={t('party.manage')}
-            onPress={() => navigation.navigate('ManageParty', { partyId })}
-          />
-        )
+        isOwner && {
+          label: t('party.manage'),
+          onPress: () => navigation.navigate('ManageParty', { partyId }),
+        }
       }
     >
       <QueryView query={leaderboardQuery} skeleton={<RankingSkeleton />}>

@@ -35,7 +35,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode
               <Typography variant="title" color="onHero" align="center">
                 {profile.displayName}
               </Typography>
-              <Typography color="onHeroMuted" align="center">
+              <Typography color="onHeroMuted" align="center" numberOfLines={2}>
                 {profile.email}
               </Typography>
             </HeroCard>
