@@ -116,3 +116,37 @@ async def test_renews_kickoff_when_postponement_is_reverted(device, import_match
     await import_matches(record)
 
     assert await device.receive_types() == ["kickoff"]
+
+
+async def test_disallowed_alert_excludes_later_goal(device, import_matches):
+    await import_matches(GOAL_RECORD)
+    await device.receive_alerts()
+    await import_matches(build_live_record(0, 0))
+
+    await import_matches(build_live_record(1, 0, goals=[build_goal("JPN", 72)]))
+
+    assert select_fields(await device.receive_alerts(), "type", "homeScore") == [
+        ("goalDisallowed", 0),
+        ("goal", 1),
+    ]
+
+
+async def test_second_withdrawal_restarts_disallowed_alert(device, import_matches, clock):
+    for record in (GOAL_RECORD, build_live_record(0, 0), GOAL_RECORD):
+        await import_matches(record)
+    await device.receive_alerts()
+    clock.advance_time(timedelta(minutes=11))
+
+    await import_matches(build_live_record(0, 0))
+
+    assert await device.receive_types() == ["goalDisallowed"]
+
+
+async def test_second_finish_restarts_full_time_alert(device, import_matches, clock):
+    await import_matches(build_finished_record(0, 0))
+    await import_matches(build_live_record(0, 0))
+    clock.advance_time(timedelta(minutes=61))
+
+    await import_matches(build_finished_record(0, 0))
+
+    assert await device.receive_types() == ["fullTime"]

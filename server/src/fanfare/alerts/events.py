@@ -60,10 +60,7 @@ async def create_match_events(
     if has_just_finished and now <= match.kickoff_utc + FULL_TIME_WINDOW:
         alert = messages.build_full_time_alert(match, now)
         await create_event(session, alert, now)
-        # After a finish by mistake the event exists, and its lifetime starts again.
-        await session.execute(
-            update(AlertEvent).where(AlertEvent.key == alert.key).values(created_at=now)
-        )
+        await restart_event(session, alert, now)
 
     await revise_events(session, match, now)
 
@@ -76,6 +73,7 @@ async def create_disallowed_goal_event(
     if goal_event_id is not None:
         alert = messages.build_disallowed_goal_alert(match, goal, now)
         await create_event(session, alert, now, goal_event_id)
+        await restart_event(session, alert, now)
 
 
 async def create_event(
@@ -99,6 +97,15 @@ async def create_event(
     if event_id is not None:
         await session.execute(select(func.pg_notify(NOTIFICATION_CHANNEL, "")))
         logger.info("Created alert event %s", alert.key)
+
+
+async def restart_event(session: AsyncSession, alert: Alert, now: datetime) -> None:
+    """Start the lifetime again, in case the same change was made before and then reverted."""
+    await session.execute(
+        update(AlertEvent)
+        .where(AlertEvent.key == alert.key)
+        .values(created_at=now, message=alert.model_dump_json())
+    )
 
 
 async def delete_expired_events(session: AsyncSession, now: datetime) -> None:

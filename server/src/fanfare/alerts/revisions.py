@@ -7,8 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from fanfare.alerts import messages
 from fanfare.alerts.schemas import Alert
+from fanfare.matches.schemas import GoalEvent
 from fanfare.models.alert import AlertEvent, AlertType
-from fanfare.models.match import Match, MatchStatus
+from fanfare.models.match import Goal, Match, MatchStatus
 
 
 async def revise_events(session: AsyncSession, match: Match, now: datetime) -> None:
@@ -36,7 +37,17 @@ def rebuild_alert(match: Match, event: AlertEvent) -> Alert | None:
     goal = goals_by_key.get(event.key)
     if event.type == AlertType.GOAL:
         return messages.build_goal_alert(match, goal, event.created_at) if goal else None
-    # A disallowed goal's row is deleted, so only the stored message still describes it.
+    return None if goal else rebuild_disallowed_goal_alert(match, event)
+
+
+def rebuild_disallowed_goal_alert(match: Match, event: AlertEvent) -> Alert:
+    """Follows the match's score until a later goal changes it."""
+    # The goal's row is deleted, so only the stored message still describes it.
     alert = Alert.model_validate_json(event.message, by_alias=True)
-    alert.home_score, alert.away_score = match.home_score, match.away_score
-    return None if goal else alert
+    if alert.goal and all(get_goal_time(goal) < get_goal_time(alert.goal) for goal in match.goals):
+        alert.home_score, alert.away_score = match.home_score, match.away_score
+    return alert
+
+
+def get_goal_time(goal: Goal | GoalEvent) -> tuple[int, int]:
+    return goal.minute, goal.stoppage_minute or 0
