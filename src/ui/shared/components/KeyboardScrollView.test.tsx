@@ -3,18 +3,35 @@ import { Keyboard, ScrollView, TextInput } from 'react-native';
 
 import { KeyboardScrollView } from './KeyboardScrollView';
 
-test.each([
-  [400, 0],
-  [170, 80],
-  [60, 150],
-])('with %d dp above the keyboard, scrolls an input at 150 dp by %d', (height, expectedOffset) => {
+function resizeView(height) {
+  fireEvent(screen.getByTestId('form'), 'layout', { nativeEvent: { layout: { height } } });
+}
+
+beforeEach(() => {
   jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
     measureLayout: (_ancestor, handleLayout) => handleLayout(0, 150, 288, 52),
   });
   render(<KeyboardScrollView testID="form" />);
+});
 
-  fireEvent(screen.getByTestId('form'), 'layout', { nativeEvent: { layout: { height } } });
+test.each([
+  [400, []],
+  [170, [{ y: 80 }]],
+  [60, [{ y: 150 }]],
+])(
+  'with %d dp above the keyboard, an input at 150 dp causes the scrolls %j',
+  (height, expectedScrolls) => {
+    resizeView(height);
 
-  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: expectedOffset });
+    expect(ScrollView.prototype.scrollTo.mock.calls.flat()).toEqual(expectedScrolls);
+  },
+);
+
+test('does not return to an input that the user has scrolled past', () => {
+  fireEvent.scroll(screen.getByTestId('form'), { nativeEvent: { contentOffset: { y: 300 } } });
+
+  resizeView(170);
+
+  expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
 });

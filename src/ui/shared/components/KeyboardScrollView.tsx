@@ -4,19 +4,22 @@ import { Keyboard, ScrollView, type ScrollViewProps, TextInput, View } from 'rea
 // Room for an error message below the input.
 const INPUT_MARGIN = 48;
 
-/** Keeps the focused input in view when the keyboard shrinks this view or its content grows. */
+/** Scrolls down to the focused input when the keyboard or growing content would hide it. */
 export function KeyboardScrollView({ children, ...props }: ScrollViewProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const visibleHeight = useRef(0);
+  const scrollOffset = useRef(0);
 
   const scrollToFocusedInput = useCallback(() => {
     if (Keyboard.isVisible() && contentRef.current && visibleHeight.current > 0) {
       TextInput.State.currentlyFocusedInput()?.measureLayout(
         contentRef.current,
         (_left, top, _width, height) => {
-          const offset = Math.min(top, top + height + INPUT_MARGIN - visibleHeight.current);
-          scrollRef.current?.scrollTo({ y: Math.max(0, offset) });
+          const minOffset = Math.min(top, top + height + INPUT_MARGIN - visibleHeight.current);
+          if (scrollOffset.current < minOffset) {
+            scrollRef.current?.scrollTo({ y: minOffset });
+          }
         },
       );
     }
@@ -32,6 +35,10 @@ export function KeyboardScrollView({ children, ...props }: ScrollViewProps): Rea
       {...props}
       ref={scrollRef}
       onContentSizeChange={scrollToFocusedInput}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => {
+        scrollOffset.current = nativeEvent.contentOffset.y;
+      }}
       onLayout={({ nativeEvent }) => {
         visibleHeight.current = nativeEvent.layout.height;
         scrollToFocusedInput();
