@@ -1,6 +1,7 @@
 """The `fanfare` command: the production entry point."""
 
 import asyncio
+import gc
 import json
 import logging
 import signal
@@ -37,6 +38,9 @@ from fanfare.rankings.scoring import score_pending_matches
 from fanfare.worker import run_worker
 
 logger = logging.getLogger(__name__)
+
+# With Python's defaults, a goal sent to 5,000 sockets often causes a full collection of 1 s.
+GC_THRESHOLDS = (50_000, 5, 5)
 
 commands = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -80,6 +84,7 @@ def serve_api(
 def create_production_app() -> object:
     """Called by uvicorn in each API process."""
     configure_logging()
+    gc.set_threshold(*GC_THRESHOLDS)
     services = ApiServices(
         clock=SystemClock(),
         code_generator=RandomCodeGenerator(),

@@ -11,7 +11,7 @@ from fanfare.alerts import messages
 from fanfare.alerts.revisions import revise_events
 from fanfare.alerts.schemas import Alert
 from fanfare.core.locks import AdvisoryLock, acquire_shared_lock
-from fanfare.models.alert import AlertEvent, AlertType
+from fanfare.models.alert import AlertEvent, AlertType, SentAlert
 from fanfare.models.match import LIVE_STATUSES, Goal, Match, MatchStatus
 from fanfare.predictions.rules import ARE_TEAMS_KNOWN
 
@@ -111,4 +111,9 @@ async def restart_event(session: AsyncSession, alert: Alert, now: datetime) -> N
 async def delete_expired_events(session: AsyncSession, now: datetime) -> None:
     await session.execute(
         delete(AlertEvent).where(AlertEvent.expires_at <= now - EXPIRED_EVENT_RETENTION)
+    )
+    await session.execute(
+        delete(SentAlert)
+        .where(SentAlert.event_id.not_in(select(AlertEvent.id)))
+        .execution_options(synchronize_session=False)
     )

@@ -60,12 +60,10 @@ class SentAlert(Base):
 
     __tablename__ = "sent_alerts"
 
-    event_id: Mapped[int] = mapped_column(
-        ForeignKey(AlertEvent.id, ondelete="CASCADE"), primary_key=True
-    )
-    device_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Device.id, ondelete="CASCADE"), primary_key=True, index=True
-    )
+    # No foreign keys: their checks would take three quarters of the time to record a goal's rows.
+    # `delete_expired_events` deletes the rows with their event.
+    event_id: Mapped[int] = mapped_column(primary_key=True)
+    device_id: Mapped[UUID] = mapped_column(primary_key=True)
     attempt_count: Mapped[int]
     # NULL once the device has acknowledged the alert.
     next_attempt_at: Mapped[datetime | None]
