@@ -150,3 +150,13 @@ async def test_second_finish_restarts_full_time_alert(device, import_matches, cl
     await import_matches(build_finished_record(0, 0))
 
     assert await device.receive_types() == ["fullTime"]
+
+
+async def test_disallowed_alert_of_earlier_goal_carries_corrected_score(device, import_matches):
+    await import_matches(build_live_record(2, 0, goals=[build_goal("JPN", 65), GOAL]))
+    await device.receive_alerts()
+    await import_matches(build_live_record(2, 0, goals=[GOAL]))
+
+    await import_matches(GOAL_RECORD)
+
+    assert select_fields(await device.receive_alerts(), "homeScore", "awayScore") == [(1, 0)]
