@@ -3,14 +3,17 @@ import { Keyboard, ScrollView, TextInput } from 'react-native';
 
 import { KeyboardScrollView } from './KeyboardScrollView';
 
+let inputTop;
+
 function resizeView(height) {
   fireEvent(screen.getByTestId('form'), 'layout', { nativeEvent: { layout: { height } } });
 }
 
 beforeEach(() => {
+  inputTop = 150;
   jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
-    measureLayout: (_ancestor, handleLayout) => handleLayout(0, 150, 288, 52),
+    measureLayout: (_ancestor, handleLayout) => handleLayout(0, inputTop, 288, 52),
   });
   render(<KeyboardScrollView testID="form" />);
 });
@@ -34,4 +37,14 @@ test('does not return to an input that the user has scrolled past', () => {
   resizeView(170);
 
   expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+});
+
+test('follows an input that moves up', () => {
+  resizeView(400);
+  fireEvent.scroll(screen.getByTestId('form'), { nativeEvent: { contentOffset: { y: 100 } } });
+  inputTop = 20;
+
+  fireEvent(screen.getByTestId('form'), 'contentSizeChange');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0 });
 });

@@ -4,12 +4,13 @@ import { Keyboard, ScrollView, type ScrollViewProps, TextInput, View } from 'rea
 // Room for an error message below the input.
 const INPUT_MARGIN = 48;
 
-/** Scrolls down to the focused input when the keyboard or growing content would hide it. */
+/** Scrolls to the focused input when the keyboard or a change of content would hide it. */
 export function KeyboardScrollView({ children, ...props }: ScrollViewProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const visibleHeight = useRef(0);
   const scrollOffset = useRef(0);
+  const previousInputTop = useRef(0);
 
   const scrollToFocusedInput = useCallback(() => {
     if (Keyboard.isVisible() && contentRef.current && visibleHeight.current > 0) {
@@ -17,9 +18,11 @@ export function KeyboardScrollView({ children, ...props }: ScrollViewProps): Rea
         contentRef.current,
         (_left, top, _width, height) => {
           const minOffset = Math.min(top, top + height + INPUT_MARGIN - visibleHeight.current);
-          if (scrollOffset.current < minOffset) {
-            scrollRef.current?.scrollTo({ y: minOffset });
+          // A user who has scrolled past the input stays there, unless the input itself moved up.
+          if (scrollOffset.current < minOffset || top < previousInputTop.current) {
+            scrollRef.current?.scrollTo({ y: Math.max(0, minOffset) });
           }
+          previousInputTop.current = top;
         },
       );
     }
