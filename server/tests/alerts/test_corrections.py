@@ -160,3 +160,13 @@ async def test_disallowed_alert_of_earlier_goal_carries_corrected_score(device, 
     await import_matches(GOAL_RECORD)
 
     assert select_fields(await device.receive_alerts(), "homeScore", "awayScore") == [(1, 0)]
+
+
+async def test_disallowed_alert_excludes_withdrawn_later_goal(device, import_matches):
+    await import_matches(GOAL_RECORD)
+    await device.receive_alerts()
+    await import_matches(build_live_record(1, 0, goals=[build_goal("JPN", 69)]))
+
+    await import_matches(build_live_record(0, 0))
+
+    assert select_fields(await device.receive_alerts(), "homeScore", "awayScore") == [(0, 0)]

@@ -51,9 +51,10 @@ def rebuild_alert(
 def rebuild_disallowed_goal_alert(
     match: Match, event: AlertEvent, later_events: Sequence[AlertEvent]
 ) -> Alert:
-    """Follows the match's score until another goal is added."""
+    """Follows the match's score unless that includes a goal added later."""
     # The goal's row is deleted, so only the stored message still describes it.
     alert = Alert.model_validate_json(event.message, by_alias=True)
-    if not any(later_event.type == AlertType.GOAL for later_event in later_events):
+    goal_keys = {messages.build_goal_key(AlertType.GOAL, match, goal) for goal in match.goals}
+    if not any(later_event.key in goal_keys for later_event in later_events):
         alert.home_score, alert.away_score = match.home_score, match.away_score
     return alert

@@ -39,12 +39,15 @@ test('does not return to an input that the user has scrolled past', () => {
   expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
 });
 
-test('follows an input that moves up', () => {
+test.each([
+  [20, [{ y: 0 }]],
+  [120, []],
+])('at offset 100, an input that moves up to %d causes the scrolls %j', (top, expectedScrolls) => {
   resizeView(400);
   fireEvent.scroll(screen.getByTestId('form'), { nativeEvent: { contentOffset: { y: 100 } } });
-  inputTop = 20;
+  inputTop = top;
 
   fireEvent(screen.getByTestId('form'), 'contentSizeChange');
 
-  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0 });
+  expect(ScrollView.prototype.scrollTo.mock.calls.flat()).toEqual(expectedScrolls);
 });

@@ -19,7 +19,8 @@ export function KeyboardScrollView({ children, ...props }: ScrollViewProps): Rea
         (_left, top, _width, height) => {
           const minOffset = Math.min(top, top + height + INPUT_MARGIN - visibleHeight.current);
           // A user who has scrolled past the input stays there, unless the input itself moved up.
-          if (scrollOffset.current < minOffset || top < previousInputTop.current) {
+          const hasMovedAboveView = top < previousInputTop.current && top < scrollOffset.current;
+          if (scrollOffset.current < minOffset || hasMovedAboveView) {
             scrollRef.current?.scrollTo({ y: Math.max(0, minOffset) });
           }
           previousInputTop.current = top;
