@@ -3,18 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBreakpoints } from '@ui/shared/hooks/useBreakpoints';
 import { useAppNavigation } from '@ui/shared/routes';
-import { HEADER_HEIGHT, SPACING } from '@ui/shared/theme/metrics';
+import { TOUCH_SIZE, HEADER_HEIGHT, SPACING } from '@ui/shared/theme/metrics';
 import { DENSE_TEXT_MAX_SCALE, TEXT_VARIANTS } from '@ui/shared/theme/typography';
 
-import { useTextScale } from './AppSizeProvider';
+import { useAppSize, useTextScale } from './AppSizeProvider';
 import { Button, type ButtonProps } from './Button';
 import { ConnectionBanner } from './ConnectionBanner';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { KeyboardArea } from './KeyboardArea';
 import { Typography } from './Typography';
+
+const TITLE_CHARACTER_WIDTH = 12.5;
+// The width of the header's button, in characters of the title.
+const ACTION_CHARACTER_COUNT = 7;
 
 export type ScreenLayoutProps = PropsWithChildren<{
   title?: string;
@@ -35,10 +38,11 @@ export function Screen({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
-  const { isCompact } = useBreakpoints();
+  const titleWidth = useAppSize().width - 2 * SPACING.lg - TOUCH_SIZE - SPACING.md;
   const titleScale = useTextScale(TEXT_VARIANTS.title.maxScale);
   // The number of characters that fit on one line at the title's full size.
-  const titleCapacity = (isCompact ? 18 : 24) / titleScale - (headerAction ? 7 : 0);
+  const titleCapacity =
+    titleWidth / (TITLE_CHARACTER_WIDTH * titleScale) - (headerAction ? ACTION_CHARACTER_COUNT : 0);
   const isTitleLong = title !== undefined && title.length > titleCapacity;
 
   return (
